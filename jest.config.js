@@ -1,0 +1,33 @@
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+const [presetIgnorePattern, ...otherIgnorePatterns] = iosPreset.transformIgnorePatterns;
+const UNTRANSPILED_PACKAGES = '@shopify/react-native-skia|gifted-charts-core';
+
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/test'],
+    testMatch: ['**/*.test.tsx', '**/*.native.test.ts'],
+    testEnvironment: '<rootDir>/test/support/jest/skia-environment.js',
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/jest/setup.ts'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      // expo-router/testing-library forces Reanimated's mock, with which the bottom sheet cannot render.
+      '^react-native-reanimated/mock$': 'react-native-reanimated',
+      '^lucide-react-native$': require.resolve('lucide-react-native'),
+    },
+    transformIgnorePatterns: [
+      presetIgnorePattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES}|`),
+      ...otherIgnorePatterns,
+    ],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // With an empty cache, the routes are transformed inside the first test.
+  testTimeout: 120_000,
+};
