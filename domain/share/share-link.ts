@@ -25,7 +25,7 @@ export type QueryParameters = Record<string, string | string[] | undefined>;
 /** `expired` and `malformed` open the live view at `camera`. `unusable` has no valid coordinates. */
 export type ParsedShareLink =
   | ({ status: 'valid' } & ShareLink)
-  | { status: 'expired'; camera: Camera }
+  | ({ status: 'expired' } & ShareLink)
   | { status: 'malformed'; camera: Camera }
   | { status: 'unusable' };
 
@@ -54,21 +54,18 @@ export function parseShareLink(parameters: QueryParameters, nowMs: number): Pars
   if (zoom === null || timeMs === null || timeMs - nowMs > MAX_CLOCK_SKEW_MS) {
     return { status: 'malformed', camera };
   }
-  if (nowMs - timeMs > LINK_LIFETIME_MS) return { status: 'expired', camera };
-  return { status: 'valid', camera, timeMs };
+  return { status: nowMs - timeMs > LINK_LIFETIME_MS ? 'expired' : 'valid', camera, timeMs };
 }
 
-export function createShareParameters({ camera, timeMs }: ShareLink): Record<string, string> {
-  const { lat, lon } = roundPosition(
-    { lat: camera.lat, lon: wrapLongitude(camera.lon) },
-    COORDINATE_STEP_DEG,
-  );
+/** A query without `timeMs` opens the live view. */
+export function createShareQuery(camera: Camera, timeMs?: number): string {
+  const { lat, lon } = roundPosition({ ...camera, lon: wrapLongitude(camera.lon) }, COORDINATE_STEP_DEG);
   // The base map derives zoom from its visible bounds, so the value can be slightly out of range.
   const zoom = Number(clampToRange(camera.zoom, MIN_ZOOM, MAX_ZOOM).toFixed(2));
-  return { lat: String(lat), lon: String(lon), zoom: String(zoom), t: String(Math.round(timeMs)) };
+  const cameraQuery = `lat=${lat}&lon=${lon}&zoom=${zoom}`;
+  return timeMs === undefined ? cameraQuery : `${cameraQuery}&t=${Math.round(timeMs)}`;
 }
 
-export function createShareUrl(publicUrl: string, link: ShareLink): string {
-  const query = new URLSearchParams(createShareParameters(link)).toString();
-  return new URL(`${SHARE_LINK_PATH}?${query}`, publicUrl).href;
+export function createShareUrl(publicUrl: string, { camera, timeMs }: ShareLink): string {
+  return new URL(`${SHARE_LINK_PATH}?${createShareQuery(camera, timeMs)}`, publicUrl).href;
 }
