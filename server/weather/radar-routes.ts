@@ -1,0 +1,58 @@
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+
+import { SECOND_MS, type Clock } from '@/domain/time';
+import {
+  isRadarFrameStale,
+  RADAR_MAX_FRAME_AGE_MS,
+  RADAR_MAX_ZOOM,
+  type RadarFrame,
+} from '@/domain/weather/radar';
+import { ApiError, parseRequestInput } from '@/server/api-error';
+
+import { ProviderNotConfiguredError, throwProviderFailure } from './provider-errors';
+import type { RadarProvider } from './providers';
+
+const TILE_CACHE_CONTROL = `public, max-age=${RADAR_MAX_FRAME_AGE_MS / SECOND_MS}, immutable`;
+
+const indexSchema = z.string().regex(/^\d+$/, 'must be a non-negative integer').transform(Number);
+const tileParamsSchema = z
+  .object({
+    frameId: z.string(),
+    z: indexSchema.pipe(z.number().max(RADAR_MAX_ZOOM)),
+    x: indexSchema,
+    y: indexSchema,
+  })
+  .refine((tile) => tile.x < 2 ** tile.z, { path: ['x'], error: 'must be less than 2^z' })
+  .refine((tile) => tile.y < 2 ** tile.z, { path: ['y'], error: 'must be less than 2^z' });
+
+export function registerRadarRoutes(
+  server: FastifyInstance,
+  provider: RadarProvider | null,
+  clock: Clock,
+): void {
+  server.get('/radar', async (): Promise<RadarFrame> => {
+    if (!provider) throw new ProviderNotConfiguredError('radar');
+    const frames = await provider.fetchFrames().catch(throwProviderFailure);
+    const frame = frames.at(-1);
+    if (!frame || isRadarFrameStale(frame, clock.getNowMs())) {
+      throw new ApiError(
+        502,
+        'provider-stale',
+        `The newest radar frame is over ${RADAR_MAX_FRAME_AGE_MS} ms old`,
+      );
+    }
+    const { frameId, timeMs } = frame;
+    return { frameId, timeMs, maxZoom: RADAR_MAX_ZOOM, attribution: provider.attribution };
+  });
+
+  server.get('/radar/:frameId/:z/:x/:y.png', async (request, reply) => {
+    if (!provider) throw new ProviderNotConfiguredError('radar');
+    const { frameId, ...tile } = parseRequestInput(tileParamsSchema, request.params);
+    const frames = await provider.fetchFrames().catch(throwProviderFailure);
+    const frame = frames.find((listedFrame) => listedFrame.frameId === frameId);
+    if (!frame) throw new ApiError(404, 'not-found', 'frameId: is not a listed radar frame');
+    const png = await frame.fetchTile(tile).catch(throwProviderFailure);
+    return reply.type('image/png').header('Cache-Control', TILE_CACHE_CONTROL).send(png);
+  });
+}

@@ -1,0 +1,103 @@
+import { posix } from 'node:path';
+
+import { LRUCache } from 'lru-cache';
+import { z } from 'zod';
+
+import { SECOND_MS, type Clock } from '@/domain/time';
+import {
+  isRadarFrameStale,
+  RADAR_REFRESH_INTERVAL_MS,
+  type RadarAttribution,
+  type TileIndex,
+} from '@/domain/weather/radar';
+
+import { createCircuitBreaker } from './circuit-breaker';
+import { createCachedLoader } from './provider-cache';
+import { fetchProviderBytes, fetchProviderJson } from './provider-request';
+import type { ListedRadarFrame, RadarProvider } from './providers';
+import { createRequestLimiter } from './request-limiter';
+import { convertToIntensityTile } from './universal-blue';
+
+/** A tile request can need the index first, and both must end within the phone's timeout of 15 s. */
+const REQUEST_TIMEOUT_MS = 7 * SECOND_MS;
+/** RainViewer allows 100 requests a minute. The remainder is reserved for the index. */
+const MAX_TILE_REQUESTS_PER_MINUTE = 95;
+const MAX_TILE_CACHE_BYTES = 32 * 1024 * 1024;
+/** The larger of the two sizes has the detail of one more zoom level for the same number of requests. */
+const TILE_SIZE_PX = 512;
+const UNIVERSAL_BLUE_SCHEME_ID = 2;
+/** No smoothing and no separate snow colours, so that each pixel is a colour of the rain palette. */
+const TILE_OPTIONS = '0_0';
+
+const RAINVIEWER_ATTRIBUTION = { text: 'Weather data by RainViewer', url: 'https://www.rainviewer.com/' };
+const ATTRIBUTIONS_BY_HOSTNAME: Record<string, RadarAttribution> = {
+  'api.librewxr.net': { text: 'Radar by LibreWXR', url: 'https://librewxr.net/' },
+  'api.pirateweather.net': {
+    text: 'Radar by Pirate Weather and LibreWXR',
+    url: 'https://pirateweather.net/',
+  },
+};
+
+const indexSchema = z.object({
+  host: z.url({ protocol: /^https?$/ }),
+  radar: z.object({
+    past: z.array(z.object({ time: z.int(), path: z.string().regex(/^(\/\w+)+$/) })).min(1),
+  }),
+});
+
+interface RainViewerOptions {
+  /** The address of weather-maps.json at RainViewer or at a LibreWXR server. */
+  indexUrl: string;
+  clock: Clock;
+}
+
+export function createRainViewerProvider({ indexUrl, clock }: RainViewerOptions): RadarProvider {
+  const tilesByUrl = createTileCache(clock);
+
+  async function downloadFrames(): Promise<ListedRadarFrame[]> {
+    const { host, radar } = await fetchProviderJson(
+      indexUrl,
+      indexSchema,
+      AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    );
+    return radar.past.map(({ time, path }) => ({
+      frameId: posix.basename(path),
+      timeMs: time * SECOND_MS,
+      // LibreWXR's host ends in a path prefix, which URL resolution would drop.
+      fetchTile: (tile) => tilesByUrl.forceFetch(buildTileUrl(host + path, tile)),
+    }));
+  }
+
+  return {
+    attribution: ATTRIBUTIONS_BY_HOSTNAME[new URL(indexUrl).hostname] ?? RAINVIEWER_ATTRIBUTION,
+    fetchFrames: createCachedLoader({
+      clock,
+      refreshIntervalMs: RADAR_REFRESH_INTERVAL_MS,
+      loadValue: downloadFrames,
+      isUsable: (frames) => frames.some((frame) => !isRadarFrameStale(frame, clock.getNowMs())),
+    }),
+  };
+}
+
+function buildTileUrl(frameUrl: string, { z, x, y }: TileIndex): string {
+  return `${frameUrl}/${TILE_SIZE_PX}/${z}/${x}/${y}/${UNIVERSAL_BLUE_SCHEME_ID}/${TILE_OPTIONS}.png`;
+}
+
+function createTileCache(clock: Clock): LRUCache<string, Buffer> {
+  const limiter = createRequestLimiter(clock, MAX_TILE_REQUESTS_PER_MINUTE);
+  const breaker = createCircuitBreaker(clock);
+  return new LRUCache({
+    maxSize: MAX_TILE_CACHE_BYTES,
+    sizeCalculation: (png) => png.length,
+    fetchMethod: async (url) => {
+      limiter.reserveRequest();
+      return breaker.runCall(() => downloadIntensityTile(url));
+    },
+  });
+}
+
+async function downloadIntensityTile(url: string): Promise<Buffer> {
+  return convertToIntensityTile(
+    await fetchProviderBytes(url, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) }),
+  );
+}

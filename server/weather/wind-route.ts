@@ -1,0 +1,46 @@
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+
+import {
+  WIND_GRID_POINTS_PER_SIDE,
+  WIND_GRID_STEP_DEG,
+  WIND_REGION_SIZE_DEG,
+  type WindGrid,
+  type WindRegion,
+} from '@/domain/weather/wind-grid';
+import { parseRequestInput } from '@/server/api-error';
+
+import { ProviderNotConfiguredError, throwProviderFailure } from './provider-errors';
+import type { WindField, WindProvider } from './providers';
+
+const cornerSchema = z.coerce.number().int().multipleOf(WIND_REGION_SIZE_DEG);
+const regionParamsSchema = z.object({
+  southLat: cornerSchema.gte(-90).lt(90),
+  westLon: cornerSchema.gte(-180).lt(180),
+});
+
+const roundToOneDecimal = (value: number): number => Math.round(value * 10) / 10;
+
+export function registerWindRoute(server: FastifyInstance, provider: WindProvider | null): void {
+  server.get('/wind/:southLat/:westLon', async (request): Promise<WindGrid> => {
+    if (!provider) throw new ProviderNotConfiguredError('wind');
+    const region = parseRequestInput(regionParamsSchema, request.params);
+    const field = await provider.fetchWindField().catch(throwProviderFailure);
+    return sampleRegion(field, region);
+  });
+}
+
+function sampleRegion(field: WindField, { southLat, westLon }: WindRegion): WindGrid {
+  const grid: WindGrid = { timeMs: field.timeMs, eastwardMetersPerSecond: [], northwardMetersPerSecond: [] };
+  for (let row = 0; row < WIND_GRID_POINTS_PER_SIDE; row++) {
+    for (let column = 0; column < WIND_GRID_POINTS_PER_SIDE; column++) {
+      const velocity = field.getVelocity({
+        lat: southLat + row * WIND_GRID_STEP_DEG,
+        lon: westLon + column * WIND_GRID_STEP_DEG,
+      });
+      grid.eastwardMetersPerSecond.push(roundToOneDecimal(velocity.eastwardMetersPerSecond));
+      grid.northwardMetersPerSecond.push(roundToOneDecimal(velocity.northwardMetersPerSecond));
+    }
+  }
+  return grid;
+}
