@@ -1,0 +1,81 @@
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+
+import { isInUnitedStates } from '@/domain/geo/united-states';
+import { subscriptionSchema } from '@/domain/warnings/subscription';
+import { ApiError, parseRequestInput } from '@/server/api-error';
+import { describeError } from '@/server/warnings/describe-error';
+
+import {
+  sendTestNotification,
+  subscribeDevice,
+  unsubscribeDevice,
+  type SubscriptionDependencies,
+} from './subscription-operations';
+
+// Locks and hashes use the id as text, so both letter cases of a UUID must give the same string.
+const parametersSchema = z.object({ deviceId: z.uuid().toLowerCase() });
+
+export function registerSubscriptionRoutes(
+  server: FastifyInstance,
+  dependencies: SubscriptionDependencies & { hasAlertSource: boolean },
+): void {
+  server.put('/subscriptions/:deviceId', async (request, reply) => {
+    const { deviceId } = parseRequestInput(parametersSchema, request.params);
+    const subscription = parseRequestInput(subscriptionSchema, request.body);
+    if (!isInUnitedStates({ lat: subscription.latRounded, lon: subscription.lonRounded })) {
+      throw new ApiError(
+        422,
+        'outside-united-states',
+        'latRounded, lonRounded: must be in the United States',
+      );
+    }
+    if (!dependencies.hasAlertSource) {
+      throw new ApiError(503, 'not-configured', 'The alert source is not configured');
+    }
+    if (!dependencies.pushSenders[subscription.platform]) {
+      throw new ApiError(
+        503,
+        'not-configured',
+        `platform: push for ${subscription.platform} is not configured`,
+      );
+    }
+
+    const result = await subscribeDevice(dependencies, deviceId, subscription).catch(throwDatabaseError);
+    if (result === 'already-deleted') {
+      throw new ApiError(410, 'subscription-deleted', 'deviceId: was deleted; subscribe with a new id');
+    }
+    return reply.code(204).send();
+  });
+
+  server.delete('/subscriptions/:deviceId', async (request, reply) => {
+    const { deviceId } = parseRequestInput(parametersSchema, request.params);
+    await unsubscribeDevice(dependencies, deviceId).catch(throwDatabaseError);
+    return reply.code(204).send();
+  });
+
+  server.post('/subscriptions/:deviceId/test-notification', async (request, reply) => {
+    const { deviceId } = parseRequestInput(parametersSchema, request.params);
+    const outcome = await sendTestNotification(dependencies, deviceId).catch(throwDatabaseError);
+    switch (outcome.status) {
+      case 'sent':
+        return reply.code(202).send();
+      case 'not-subscribed':
+      case 'unregistered':
+        throw new ApiError(404, 'not-found', 'deviceId: has no subscription with a registered pushToken');
+      case 'not-configured':
+        throw new ApiError(503, 'not-configured', "Push for the subscription's platform is not configured");
+      case 'transient-failure':
+      case 'permanent-failure':
+        throw new ApiError(502, 'push-failed', 'The push provider did not accept the notification', {
+          cause: new Error(outcome.reason),
+        });
+    }
+  });
+}
+
+function throwDatabaseError(error: unknown): never {
+  throw new ApiError(503, 'database-unavailable', 'The database is unavailable', {
+    cause: new Error(describeError(error)),
+  });
+}
