@@ -85,6 +85,10 @@ dl {
   background: var(--panel);
 }
 
+dl > :last-child {
+  text-align: end;
+}
+
 dd {
   font: 600 1.0625rem / 1.4 var(--display-font);
 }
@@ -122,6 +126,7 @@ footer {
 .about,
 footer {
   text-align: center;
+  text-wrap: balance;
 }
 
 .illustration {
@@ -140,10 +145,6 @@ footer {
   vector-effect: non-scaling-stroke;
 }
 
-.expanding-ring {
-  opacity: 0;
-}
-
 .bolt {
   fill: var(--bolt);
   stroke: var(--bolt);
@@ -153,19 +154,6 @@ footer {
 
 .home {
   fill: var(--accent);
-}
-
-@keyframes expand-ring {
-  from {
-    opacity: 0.7;
-    transform: scale(0.28);
-  }
-}
-
-@media (prefers-reduced-motion: no-preference) {
-  .expanding-ring {
-    animation: expand-ring 4s linear;
-  }
 }
 
 @media (min-width: 56rem) {
