@@ -4,6 +4,7 @@ import type { Position } from '@/domain/geo/position';
 export interface BackgroundLocation {
   /** Shows the system prompts for location access while the app is closed. */
   requestPermission: () => Promise<void>;
+  /** Also false while the phone's location services are switched off. */
   hasPermission: () => Promise<boolean>;
   /** Resolves to null if no position is available before the timeout. */
   getPosition: () => Promise<Position | null>;

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-import { coveredLocationSchema, type CoveredLocation } from './covered-location';
+import type { Position } from '@/domain/geo/position';
+
+import { areWarningsAvailableAt, coveredLocationSchema, type CoveredLocation } from './covered-location';
 
 const offReasonSchema = z.enum([
   // The user turned warnings off or deleted home.
@@ -59,7 +61,7 @@ export const INITIAL_SUBSCRIPTION_STATE: SubscriptionState = {
 
 /**
  * off ─opted-in─▶ prompting ─prompts-answered─▶ subscribing ─put-succeeded─▶ on, and `stopped` leads from any
- * phase to off. An event that does not apply to the current phase returns `state` itself.
+ * phase to off. An event that does not apply to the current phase changes nothing.
  */
 export function reduceSubscription(state: SubscriptionState, event: SubscriptionEvent): SubscriptionState {
   switch (event.type) {
@@ -96,6 +98,16 @@ export function restoreSubscription(storedState: SubscriptionState): Subscriptio
   // The location task can detect a revoked permission while no screen is there to show the reason.
   const keepsReason = storedState.reason === 'permission-revoked' || storedState.deviceIdsToDelete.length > 0;
   return keepsReason ? storedState : INITIAL_SUBSCRIPTION_STATE;
+}
+
+export function isCurrentOptIn(state: SubscriptionState, deviceId: string): boolean {
+  return state.phase !== 'off' && state.deviceId === deviceId;
+}
+
+/** Returns null if warnings can be on with this `home`. */
+export function getHomeOffReason(home: Position | null): OffReason | null {
+  if (home === null) return 'deleted';
+  return areWarningsAvailableAt(home) ? null : 'outside-us';
 }
 
 function enterOffPhase(state: SubscriptionState, reason: OffReason | null): SubscriptionState {
