@@ -6,6 +6,9 @@ export type Queryable = Pick<Pool, 'query'>;
 const MAX_CONNECTION_COUNT = 16;
 const CONNECT_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 30_000;
+/** Makes PostgreSQL release the locks of an instance that lost its network in a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+const HEALTH_QUERY = { text: 'SELECT 1', query_timeout: 2000 };
 
 /** `onError` receives the errors of broken connections, which the pool then replaces. */
 export function createPool(databaseUrl: string, onError: (error: Error) => void): Pool {
@@ -14,6 +17,7 @@ export function createPool(databaseUrl: string, onError: (error: Error) => void)
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
   });
   // An 'error' event without a listener ends the process. The pool emits it only for idle connections.
@@ -21,6 +25,13 @@ export function createPool(databaseUrl: string, onError: (error: Error) => void)
   pool.on('acquire', (client) => client.on('error', onError));
   pool.on('release', (_error, client) => client.off('error', onError));
   return pool;
+}
+
+export function isDatabaseReachable(pool: Pool): Promise<boolean> {
+  return pool.query(HEALTH_QUERY).then(
+    () => true,
+    () => false,
+  );
 }
 
 /** Commits when `operation` resolves. Otherwise closes the connection, which rolls the transaction back. */
