@@ -1,8 +1,7 @@
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
-import Fastify, { type FastifyInstance, LogController } from 'fastify';
-import type { Logger } from 'pino';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
@@ -12,11 +11,13 @@ import { createRedactingLogger } from './redacting-logger';
 
 const MAX_BODY_BYTES = 8 * 1024;
 const REQUEST_RECEIVE_TIMEOUT_MS = 30 * SECOND_MS;
+/** How long `close` lets requests in progress continue. */
+const CLOSE_TIMEOUT_MS = 3 * SECOND_MS;
 
 export interface HttpServerOptions {
-  logger: Logger;
-  /** Comma-separated addresses or CIDR ranges of the proxies whose X-Forwarded-For header is accepted. */
-  trustProxy: string | false;
+  logger: FastifyBaseLogger;
+  /** The addresses or CIDR ranges of the proxies whose X-Forwarded-For header is accepted. */
+  trustProxy: string[] | false;
   rateLimitPerMinute: number;
 }
 
@@ -37,6 +38,10 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Fast
   await server.register(websocket, { options: { maxPayload: MAX_BODY_BYTES } });
   server.setNotFoundHandler({ preHandler: server.rateLimit() }, (request) => {
     throw new ApiError(404, 'not-found', `No ${request.method} route matches the path`);
+  });
+  server.addHook('preClose', async () => {
+    const closeTimer = setTimeout(() => server.server.closeAllConnections(), CLOSE_TIMEOUT_MS);
+    server.server.on('close', () => clearTimeout(closeTimer));
   });
   return server;
 }

@@ -1,5 +1,4 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { Logger } from 'pino';
 
 /** Omits all other fields: PostgreSQL errors quote the failing row, and HTTP client errors the request. */
 function serializeError(error: unknown): object {
@@ -9,7 +8,7 @@ function serializeError(error: unknown): object {
 }
 
 /** A child of `logger` without the fields in which libraries log device ids, tokens, locations and URLs. */
-export function createRedactingLogger(logger: Logger): FastifyBaseLogger {
+export function createRedactingLogger(logger: FastifyBaseLogger): FastifyBaseLogger {
   return logger.child(
     {},
     { serializers: { err: serializeError }, redact: { paths: ['req', 'path'], remove: true } },

@@ -73,7 +73,7 @@ describe('rate limit', () => {
   test('clients behind a trusted proxy have separate limits', async () => {
     const { server } = await createServerWithRoute(undefined, {
       rateLimitPerMinute: 1,
-      trustProxy: '127.0.0.1',
+      trustProxy: ['127.0.0.1'],
     });
     await requestFrom(server, '192.0.2.1');
     expect((await requestFrom(server, '192.0.2.2')).statusCode).toBe(200);
