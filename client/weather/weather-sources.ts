@@ -8,8 +8,8 @@ export interface RadarSource {
   /** Rejects if the newest frame is older than RADAR_MAX_FRAME_AGE_MS. */
   fetchLatestFrame: () => Promise<RadarFrame>;
   /**
-   * A square PNG whose grey level is reflectivity, from 0 (lightest shown) to 255 (heaviest), and which is
-   * transparent where there is no echo. `tile.z` must not exceed the frame's `maxZoom`.
+   * A square PNG whose grey level is reflectivity, from 0 (about 0.3 mm/h) to 255 (about 50 mm/h), and which
+   * is transparent where there is no echo. `tile.z` must not exceed the frame's `maxZoom`.
    */
   fetchTile: (frameId: string, tile: TileIndex) => Promise<Uint8Array>;
 }

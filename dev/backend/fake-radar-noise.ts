@@ -4,7 +4,7 @@ import { createRandomGenerator } from '@/domain/random';
 const LATTICE_SIZE = 256;
 const LATTICE_SEED = 7;
 const OCTAVE_COUNT = 6;
-const OCTAVE_AMPLITUDE_RATIO = 0.62;
+const OCTAVE_AMPLITUDE_RATIO = 0.7;
 
 const generateRandom = createRandomGenerator(LATTICE_SEED);
 const LATTICE = Float32Array.from({ length: LATTICE_SIZE ** 2 }, () => generateRandom() - 0.5);

@@ -30,10 +30,14 @@ export function renderFakeRadarTile({ z, x, y }: TileIndex, stormPositions: Posi
     xKm: computeMercatorX(lon) * WORLD_SIZE_KM,
     yKm: computeMercatorY(lat) * WORLD_SIZE_KM,
   }));
+  const tileCenter = { xKm: (x + 0.5) * tileSizeKm, yKm: (y + 0.5) * tileSizeKm };
+  const nearbyStorms = storms.filter(
+    (storm) => computeNearestDistanceKm(tileCenter, [storm]) < tileSizeKm + MAX_ECHO_DISTANCE_KM,
+  );
   return encodeIntensityTile(TILE_SIZE_PX, (column, row) => {
     const xKm = (x + (column + 0.5) / TILE_SIZE_PX) * tileSizeKm;
     const yKm = (y + (row + 0.5) / TILE_SIZE_PX) * tileSizeKm;
-    return computeReflectivityDbz({ xKm, yKm }, storms);
+    return computeReflectivityDbz({ xKm, yKm }, nearbyStorms);
   });
 }
 
@@ -43,7 +47,7 @@ function computeReflectivityDbz(point: PlanePoint, storms: PlanePoint[]): number
   const noise = computeFractalNoise(point.xKm / NOISE_FEATURE_SIZE_KM, point.yKm / NOISE_FEATURE_SIZE_KM);
   const stormDbz =
     computeGaussianDbz(CONVECTIVE_CORE, distanceKm) + computeGaussianDbz(STRATIFORM_AREA, distanceKm);
-  return BACKGROUND_DBZ + stormDbz + NOISE_AMPLITUDE_DBZ * noise;
+  return Math.round(BACKGROUND_DBZ + stormDbz + NOISE_AMPLITUDE_DBZ * noise);
 }
 
 function computeNearestDistanceKm({ xKm, yKm }: PlanePoint, storms: PlanePoint[]): number {

@@ -4,8 +4,8 @@ import { floorToInterval, HOUR_MS, type Clock } from '@/domain/time';
 import { ProviderNotConfiguredError } from '@/server/weather/provider-errors';
 import type { WindProvider, WindVelocity } from '@/server/weather/providers';
 
-/** The air moves toward the north-east. */
-const MEAN_HEADING_DEG = 45;
+/** Clockwise from north. With the deviation, the air at Oklahoma City moves toward the north-east. */
+const MEAN_HEADING_DEG = 62;
 const MAX_HEADING_DEVIATION_DEG = 70;
 const HEADING_WAVELENGTH_DEG = 6;
 const MEAN_SPEED_METERS_PER_SECOND = 9;

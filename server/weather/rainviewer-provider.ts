@@ -1,6 +1,5 @@
 import { posix } from 'node:path';
 
-import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
 import { SECOND_MS, type Clock } from '@/domain/time';
@@ -11,18 +10,12 @@ import {
   type TileIndex,
 } from '@/domain/weather/radar';
 
-import { createCircuitBreaker } from './circuit-breaker';
 import { createCachedLoader } from './provider-cache';
-import { fetchProviderBytes, fetchProviderJson } from './provider-request';
+import { fetchProviderJson } from './provider-request';
 import type { ListedRadarFrame, RadarProvider } from './providers';
-import { createRequestLimiter } from './request-limiter';
-import { convertToIntensityTile } from './universal-blue';
+import { createRadarTileCache } from './radar-tile-cache';
 
-/** A tile request can need the index first, and both must end within the phone's timeout of 15 s. */
-const REQUEST_TIMEOUT_MS = 7 * SECOND_MS;
-/** RainViewer allows 100 requests a minute. The remainder is reserved for the index. */
-const MAX_TILE_REQUESTS_PER_MINUTE = 95;
-const MAX_TILE_CACHE_BYTES = 32 * 1024 * 1024;
+const INDEX_TIMEOUT_MS = 5 * SECOND_MS;
 /** The larger of the two sizes has the detail of one more zoom level for the same number of requests. */
 const TILE_SIZE_PX = 512;
 const UNIVERSAL_BLUE_SCHEME_ID = 2;
@@ -52,13 +45,13 @@ interface RainViewerOptions {
 }
 
 export function createRainViewerProvider({ indexUrl, clock }: RainViewerOptions): RadarProvider {
-  const tilesByUrl = createTileCache(clock);
+  const tilesByUrl = createRadarTileCache(clock);
 
   async function downloadFrames(): Promise<ListedRadarFrame[]> {
     const { host, radar } = await fetchProviderJson(
       indexUrl,
       indexSchema,
-      AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+      AbortSignal.timeout(INDEX_TIMEOUT_MS),
     );
     return radar.past.map(({ time, path }) => ({
       frameId: posix.basename(path),
@@ -81,23 +74,4 @@ export function createRainViewerProvider({ indexUrl, clock }: RainViewerOptions)
 
 function buildTileUrl(frameUrl: string, { z, x, y }: TileIndex): string {
   return `${frameUrl}/${TILE_SIZE_PX}/${z}/${x}/${y}/${UNIVERSAL_BLUE_SCHEME_ID}/${TILE_OPTIONS}.png`;
-}
-
-function createTileCache(clock: Clock): LRUCache<string, Buffer> {
-  const limiter = createRequestLimiter(clock, MAX_TILE_REQUESTS_PER_MINUTE);
-  const breaker = createCircuitBreaker(clock);
-  return new LRUCache({
-    maxSize: MAX_TILE_CACHE_BYTES,
-    sizeCalculation: (png) => png.length,
-    fetchMethod: async (url) => {
-      limiter.reserveRequest();
-      return breaker.runCall(() => downloadIntensityTile(url));
-    },
-  });
-}
-
-async function downloadIntensityTile(url: string): Promise<Buffer> {
-  return convertToIntensityTile(
-    await fetchProviderBytes(url, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) }),
-  );
 }

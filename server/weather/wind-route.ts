@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
 import {
@@ -13,6 +14,8 @@ import { parseRequestInput } from '@/server/api-error';
 import { ProviderNotConfiguredError, throwProviderFailure } from './provider-errors';
 import type { WindField, WindProvider } from './providers';
 
+const REGION_COUNT = (180 / WIND_REGION_SIZE_DEG) * (360 / WIND_REGION_SIZE_DEG);
+
 const cornerSchema = z.coerce.number().int().multipleOf(WIND_REGION_SIZE_DEG);
 const regionParamsSchema = z.object({
   southLat: cornerSchema.gte(-90).lt(90),
@@ -22,11 +25,16 @@ const regionParamsSchema = z.object({
 const roundToOneDecimal = (value: number): number => Math.round(value * 10) / 10;
 
 export function registerWindRoute(server: FastifyInstance, provider: WindProvider | null): void {
-  server.get('/wind/:southLat/:westLon', async (request): Promise<WindGrid> => {
+  const bodies = new LRUCache<string, string>({ max: REGION_COUNT });
+
+  server.get('/wind/:southLat/:westLon', async (request, reply) => {
     if (!provider) throw new ProviderNotConfiguredError('wind');
     const region = parseRequestInput(regionParamsSchema, request.params);
     const field = await provider.fetchWindField().catch(throwProviderFailure);
-    return sampleRegion(field, region);
+    const key = `${field.timeMs}/${region.southLat}/${region.westLon}`;
+    const body = bodies.get(key) ?? JSON.stringify(sampleRegion(field, region));
+    bodies.set(key, body);
+    return reply.type('application/json').send(body);
   });
 }
 
