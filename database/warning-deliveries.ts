@@ -33,12 +33,18 @@ function formatRing(ring: [number, number][]): string {
 export async function enqueueDeliveries(database: Queryable, warning: Warning, nowMs: number): Promise<void> {
   for (const polygon of warning.polygons) {
     const [outerRing, ...holes] = polygon.map(formatRing);
+    // ON CONFLICT alone would wait for the rows that workers have claimed, so EXCEPT omits them first.
+    // NOT EXISTS would too, but it gets a quadratic plan while the event is new to the planner's statistics.
     // Without FOR KEY SHARE, one concurrently deleted subscription fails the whole statement.
     await database.query(
       `INSERT INTO warning_deliveries (device_id, platform, event_key, priority, threat_level, next_attempt_at)
-       SELECT device_id, platform, $1, $2, $3, $4
+       SELECT device_id, platform, $1::text, $2, $3::smallint, $4
        FROM warning_subscriptions
-       WHERE cell && $5::polygon AND NOT cell <@ ANY ($6::polygon[])
+       WHERE device_id IN (
+         SELECT device_id FROM warning_subscriptions WHERE cell && $5 AND NOT cell <@ ANY ($6)
+         EXCEPT
+         SELECT device_id FROM warning_deliveries WHERE event_key = $1 AND threat_level >= $3
+       )
        FOR KEY SHARE
        ON CONFLICT (device_id, event_key) DO UPDATE
        SET threat_level = $3, next_attempt_at = $4, attempt_count = 0

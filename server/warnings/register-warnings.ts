@@ -11,7 +11,6 @@ import { pollAlerts } from './alerts/poll-alerts';
 import { registerWarningListRoute } from './alerts/warning-list-route';
 import { deleteExpiredRecords } from './delete-expired-records';
 import { startDeliveryWorkers } from './delivery/delivery-workers';
-import { describeError } from './describe-error';
 import type { PushSenders } from './push/push-sender';
 import { registerSubscriptionRoutes } from './subscriptions/subscription-routes';
 
@@ -49,12 +48,12 @@ export function registerWarnings(
     startPeriodicTask({
       intervalMs: pollIntervalMs,
       run: (signal) => pollAlerts({ pool, clock, logger, alertSource, activeAlerts }, signal),
-      onError: (error) => logger.error({ reason: describeError(error) }, 'Matching subscriptions failed'),
+      onError: (error) => logger.error({ err: error }, 'Matching subscriptions failed'),
     });
   const cleanup = startPeriodicTask({
     intervalMs: CLEANUP_INTERVAL_MS,
     run: () => deleteExpiredRecords(pool, clock.getNowMs()),
-    onError: (error) => logger.error({ reason: describeError(error) }, 'Deleting expired records failed'),
+    onError: (error) => logger.error({ err: error }, 'Deleting expired records failed'),
   });
   const workers = PUSH_PLATFORMS.flatMap((platform) => {
     const pushSender = pushSenders[platform];

@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import { z } from 'zod';
 
 import { MINUTE_MS, SECOND_MS, type Clock } from '@/domain/time';
@@ -32,7 +33,7 @@ export function createNwsAlertSource(options: NwsAlertSourceOptions): AlertSourc
   async function fetchPage(url: URL, signal: AbortSignal): Promise<z.infer<typeof pageSchema>> {
     const response = await fetch(url, {
       headers: { 'User-Agent': userAgent, Accept: 'application/geo+json' },
-      signal: AbortSignal.any([signal, AbortSignal.timeout(timeoutMs)]),
+      signal,
     });
     if (response.status === 200) return pageSchema.parse(await response.json());
 
@@ -42,10 +43,7 @@ export function createNwsAlertSource(options: NwsAlertSourceOptions): AlertSourc
     throw new Error(`NWS answered with status ${response.status}`);
   }
 
-  async function fetchActiveAlerts(signal: AbortSignal): Promise<unknown[]> {
-    if (clock.getNowMs() < nextRequestMs) {
-      throw new Error(`NWS asked for no request before ${new Date(nextRequestMs).toISOString()}`);
-    }
+  async function fetchAllPages(signal: AbortSignal): Promise<unknown[]> {
     const features: unknown[] = [];
     const url = new URL(ACTIVE_ALERTS_PATH, baseUrl);
     for (let pageIndex = 0; pageIndex < MAX_PAGE_COUNT; pageIndex++) {
@@ -58,6 +56,18 @@ export function createNwsAlertSource(options: NwsAlertSourceOptions): AlertSourc
       url.search = nextUrl.search;
     }
     throw new Error(`NWS listed more than ${MAX_PAGE_COUNT} pages of alerts`);
+  }
+
+  async function fetchActiveAlerts(signal: AbortSignal): Promise<unknown[]> {
+    if (clock.getNowMs() < nextRequestMs) {
+      throw new Error(`NWS asked for no request before ${new Date(nextRequestMs).toISOString()}`);
+    }
+    // Node 20 garbage-collects an AbortSignal.timeout inside AbortSignal.any, which then never aborts.
+    const controller = new AbortController();
+    const features = fetchAllPages(AbortSignal.any([signal, controller.signal]));
+    return pTimeout(features, timeoutMs, `NWS did not answer within ${timeoutMs} ms`).finally(() =>
+      controller.abort(),
+    );
   }
 
   return { fetchActiveAlerts };

@@ -5,7 +5,6 @@ import { runInTransaction } from '@/database/pool';
 import { enqueueDeliveries } from '@/database/warning-deliveries';
 import { getWarning, saveWarning } from '@/database/warnings';
 import type { Clock } from '@/domain/time';
-import { describeError } from '@/server/warnings/describe-error';
 
 import { hasPolygon, type ActiveAlerts } from './active-alerts';
 import type { AlertSource } from './alert-source';
@@ -27,7 +26,7 @@ export async function pollAlerts(dependencies: PollDependencies, signal: AbortSi
   } catch (error) {
     if (signal.aborted) return;
     // The previous list still applies, also to devices that have subscribed or moved since.
-    logger.warn({ reason: describeError(error) }, 'Alert poll failed');
+    logger.warn({ err: error }, 'Alert poll failed');
   }
 
   for (const alert of activeAlerts.getAlerts()) {

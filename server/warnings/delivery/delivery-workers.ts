@@ -2,7 +2,6 @@ import { setTimeout as waitForDelay } from 'node:timers/promises';
 
 import { SECOND_MS } from '@/domain/time';
 import { startPeriodicTask, type PeriodicTask } from '@/server/periodic-task';
-import { describeError } from '@/server/warnings/describe-error';
 
 import { sendDeliveryBatch, type DeliveryDependencies } from './send-delivery-batch';
 
@@ -32,7 +31,7 @@ export function startDeliveryWorkers(dependencies: DeliveryDependencies): Period
     startPeriodicTask({
       intervalMs: IDLE_INTERVAL_MS,
       run: drainQueue,
-      onError: (error) => logger.error({ platform, reason: describeError(error) }, 'Delivery batch failed'),
+      onError: (error) => logger.error({ platform, err: error }, 'Delivery batch failed'),
     }),
   );
 }

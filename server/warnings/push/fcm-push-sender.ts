@@ -1,10 +1,8 @@
-import { once } from 'node:events';
-
+import pTimeout from 'p-timeout';
 import { Agent, request } from 'undici';
 import { z } from 'zod';
 
 import { SECOND_MS, type Clock } from '@/domain/time';
-import { describeError } from '@/server/warnings/describe-error';
 
 import type { FcmCredentials } from './fcm-credentials';
 import { PUSH_TIMEOUT_MS, type PushMessage, type PushOutcome, type PushSender } from './push-sender';
@@ -29,12 +27,13 @@ interface FcmPushSenderOptions extends FcmCredentials {
 export function createFcmPushSender(options: FcmPushSenderOptions): PushSender {
   const { baseUrl, projectId, getAccessToken, clock, timeoutMs = PUSH_TIMEOUT_MS } = options;
   const sendUrl = new URL(`/v1/projects/${projectId}/messages:send`, baseUrl);
-  const agent = new Agent();
+  // A request's signal does not interrupt its connection attempt.
+  const agent = new Agent({ connectTimeout: timeoutMs });
 
   async function postMessage(pushToken: string, message: PushMessage): Promise<PushOutcome> {
     const startMs = clock.getNowMs();
     const signal = AbortSignal.timeout(timeoutMs);
-    const accessToken = await Promise.race([getAccessToken(), rejectOnAbort(signal)]);
+    const accessToken = await pTimeout(getAccessToken(), timeoutMs);
     const response = await request(sendUrl, {
       dispatcher: agent,
       method: 'POST',
@@ -53,15 +52,10 @@ export function createFcmPushSender(options: FcmPushSenderOptions): PushSender {
     sendPush: (pushToken, message) =>
       postMessage(pushToken, message).catch((error: unknown) => ({
         status: 'transient-failure',
-        reason: `FCM request failed: ${describeError(error)}`,
+        reason: `FCM request failed: ${String(error)}`,
       })),
     close: () => agent.destroy(),
   };
-}
-
-async function rejectOnAbort(signal: AbortSignal): Promise<never> {
-  await once(signal, 'abort');
-  throw signal.reason;
 }
 
 /** The data message that expo-notifications displays: `message` is the text, and `body` the app's data. */

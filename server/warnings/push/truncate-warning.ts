@@ -7,16 +7,16 @@ const ENVELOPE_BYTES = 512;
 const MAX_POLYGON_BYTES = 1024;
 /** In the order of truncation: the safety instruction is the last to lose text. */
 const TRUNCATED_FIELDS = ['description', 'areaDesc', 'headline', 'instruction'] as const;
-const ELLIPSIS = '…';
+const FRACTION_KEPT_PER_STEP = 0.9;
 
 /** Reduces an unusually large warning until a push that contains it is within the limit of APNs and FCM. */
 export function truncateWarning(warning: Warning): Warning {
   const truncated = { ...warning };
   if (measureBytes(warning.polygons) > MAX_POLYGON_BYTES) truncated.polygons = [];
   for (const field of TRUNCATED_FIELDS) {
-    const excessBytes = measureBytes(truncated) + ENVELOPE_BYTES - MAX_PAYLOAD_BYTES;
-    if (excessBytes <= 0) break;
-    truncated[field] = removeTrailingBytes(truncated[field], excessBytes);
+    while (truncated[field] !== '' && measureBytes(truncated) + ENVELOPE_BYTES > MAX_PAYLOAD_BYTES) {
+      truncated[field] = shortenText(truncated[field]);
+    }
   }
   return truncated;
 }
@@ -26,8 +26,9 @@ function measureBytes(value: unknown): number {
   return Buffer.byteLength(JSON.stringify(JSON.stringify(value)));
 }
 
-/** Removes whole code points, each of which has at least one byte. */
-function removeTrailingBytes(text: string, byteCount: number): string {
-  const remainingCodePoints = [...text].slice(0, -(byteCount + Buffer.byteLength(ELLIPSIS)));
-  return remainingCodePoints.length > 0 ? remainingCodePoints.join('') + ELLIPSIS : '';
+/** The result has fewer code points than `text`, counting its ellipsis. */
+function shortenText(text: string): string {
+  const codePoints = [...text];
+  const keptCount = Math.floor(codePoints.length * FRACTION_KEPT_PER_STEP) - 1;
+  return keptCount > 0 ? `${codePoints.slice(0, keptCount).join('')}…` : '';
 }

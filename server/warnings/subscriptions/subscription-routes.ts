@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { isInUnitedStates } from '@/domain/geo/united-states';
 import { subscriptionSchema } from '@/domain/warnings/subscription';
 import { ApiError, parseRequestInput } from '@/server/api-error';
-import { describeError } from '@/server/warnings/describe-error';
 
 import {
   sendTestNotification,
@@ -75,7 +74,5 @@ export function registerSubscriptionRoutes(
 }
 
 function throwDatabaseError(error: unknown): never {
-  throw new ApiError(503, 'database-unavailable', 'The database is unavailable', {
-    cause: new Error(describeError(error)),
-  });
+  throw new ApiError(503, 'database-unavailable', 'The database is unavailable', { cause: error });
 }
