@@ -32,6 +32,7 @@ export function createBackendSubscriptionApi(backendUrl: string): SubscriptionAp
         return status === 202 ? 'sent' : 'server-unreachable';
       } catch (error) {
         if (isRefusal(error, 404)) return 'not-subscribed';
+        if (isRefusal(error, 502) || isNotConfiguredError(error)) return 'push-failed';
         return isRefusal(error, 429) ? 'rate-limited' : 'server-unreachable';
       }
     },

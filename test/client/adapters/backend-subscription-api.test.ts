@@ -14,10 +14,10 @@ async function createApiWithResponse(statusCode: number, errorCode: string | nul
 
 test.each([
   [204, null, 'stored'],
-  [410, 'deleted', 'deleted'],
-  [422, 'outside-us', 'outside-us'],
+  [410, 'subscription-deleted', 'deleted'],
+  [422, 'outside-united-states', 'outside-us'],
   [503, 'not-configured', 'not-configured'],
-  [503, 'unavailable', 'server-unreachable'],
+  [503, 'database-unavailable', 'server-unreachable'],
   [410, null, 'server-unreachable'],
   [200, null, 'server-unreachable'],
 ])('PUT with status %i and error code %s is %s', async (statusCode, errorCode, expectedOutcome) => {
@@ -27,7 +27,7 @@ test.each([
 
 test.each([
   [204, null, 'deleted'],
-  [503, 'unavailable', 'server-unreachable'],
+  [503, 'database-unavailable', 'server-unreachable'],
   [404, null, 'server-unreachable'],
   [200, null, 'server-unreachable'],
 ])('DELETE with status %i and error code %s is %s', async (statusCode, errorCode, expectedOutcome) => {
@@ -39,6 +39,8 @@ test.each([
   [202, null, 'sent'],
   [404, 'not-found', 'not-subscribed'],
   [429, 'rate-limited', 'rate-limited'],
+  [502, 'push-failed', 'push-failed'],
+  [503, 'not-configured', 'push-failed'],
   [200, null, 'server-unreachable'],
 ])(
   'a test notification with status %i and error code %s is %s',

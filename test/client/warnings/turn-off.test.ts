@@ -77,6 +77,28 @@ test('a hanging PUT does not delay persisting off', async () => {
   expect(phone.getStatus()).toEqual({ type: 'turning-off' });
 });
 
+test('a slow start of location updates does not outlast turning off', async () => {
+  const phone = await createSubscribedPhone();
+  const unblockStart = blockNextCall(phone.backgroundLocation, 'startUpdates');
+  void phone.backgroundLocation.movePhone({ lat: 35.47, lon: -97.52 });
+  await flushMicrotasks();
+  void phone.turnOff();
+  await flushMicrotasks();
+  await unblockStart();
+  expect(phone.backgroundLocation.hasStartedUpdates()).toBe(false);
+});
+
+test('a slow write of an earlier state does not overwrite off', async () => {
+  const phone = await createSubscribedPhone();
+  const unblockWrite = blockNextCall(phone.storage, 'setItem');
+  void phone.getState().setShouldFollowPhone(false);
+  void phone.turnOff();
+  await flushMicrotasks();
+  await unblockWrite();
+  await phone.restartApp();
+  expect(phone.getStatus()).toMatchObject({ type: 'off' });
+});
+
 test('the DELETE follows a PUT that the location task has in progress', async () => {
   const phone = await createSubscribedPhone();
   const unblockPut = blockNextCall(phone.subscriptionApi, 'putSubscription');
