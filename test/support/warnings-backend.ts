@@ -35,6 +35,15 @@ export function buildSubscription(fields = {}) {
   return { pushToken: `token-${randomUUID()}`, platform: 'ios', latRounded: lat, lonRounded: lon, ...fields };
 }
 
+/** Inserts `rowCount` iOS subscriptions at WARNED_POSITION. */
+export function insertSubscriptions({ pool }: DevDatabase, rowCount: number) {
+  return pool.query(
+    `INSERT INTO warning_subscriptions (device_id, push_token, platform, lat_rounded, lon_rounded, updated_at)
+     SELECT gen_random_uuid(), gen_random_uuid(), 'ios', $2, $3, now() FROM generate_series(1, $1)`,
+    [rowCount, WARNED_POSITION.lat, WARNED_POSITION.lon],
+  );
+}
+
 /** The warnings backend without its timers. Each poll and delivery is a call that the test awaits. */
 export async function createWarningsBackend({ pool }: DevDatabase) {
   const { server, logLines } = await createTestHttpServer();

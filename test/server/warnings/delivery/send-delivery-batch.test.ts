@@ -1,14 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { runInTransaction } from '@/database/pool';
-import { saveSubscription } from '@/database/warning-subscriptions';
 import { buildAlertFeature, WARNING_END_MS } from '@/test/support/alert-builders';
 import { TEST_TIME_MS } from '@/test/support/fake-clock';
 import {
   buildSubscription,
   createWarningsBackend,
+  insertSubscriptions,
   setUpWarningsDatabase,
 } from '@/test/support/warnings-backend';
 
@@ -35,10 +32,7 @@ describe('order', () => {
   });
 
   test('a tornado warning is sent before an earlier backlog that exceeds one batch', async () => {
-    await runInTransaction(database.pool, async (transaction) => {
-      for (let index = 0; index < 500; index++)
-        await saveSubscription(transaction, randomUUID(), buildSubscription(), 0);
-    });
+    await insertSubscriptions(database, 500);
     await backend.pollFeatures([thunderstorm]);
     backend.clock.advanceTime(30_000);
     await backend.pollAndDeliver([thunderstorm, tornado]);
