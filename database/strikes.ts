@@ -32,7 +32,7 @@ export async function selectStrikesNearTimes(
 }
 
 /** Returns the strikes from `startMs` (inclusive) to `endMs` (exclusive), oldest first. */
-export async function selectStrikesBetween(
+export async function selectStrikesInInterval(
   database: Queryable,
   startMs: number,
   endMs: number,

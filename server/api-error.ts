@@ -19,3 +19,8 @@ export function parseRequestInput<Output>(schema: z.ZodType<Output>, input: unkn
   const causes = result.error.issues.map(({ path, message }) => `${path.join('.') || 'body'}: ${message}`);
   throw new ApiError(400, 'invalid-request', causes.join('; '));
 }
+
+/** Converts the failure of a database operation to a 503 response. Only the log receives its cause. */
+export function throwDatabaseError(error: unknown): never {
+  throw new ApiError(503, 'database-unavailable', 'The database is unavailable', { cause: error });
+}

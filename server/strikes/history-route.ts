@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { HISTORY_INTERVAL_MS, type StrikeRecord } from '@/domain/strikes/feed-messages';
 import { MAX_STRIKE_AGE_MS } from '@/domain/strikes/strike';
 import { type Clock, HOUR_MS, SECOND_MS } from '@/domain/time';
-import { ApiError, parseRequestInput } from '@/server/api-error';
+import { parseRequestInput, throwDatabaseError } from '@/server/api-error';
 
 /** Keeps the time in nanoseconds within PostgreSQL's bigint. */
 const MAX_START_MS = 9e12;
@@ -67,9 +67,7 @@ export function registerHistoryRoute(
 
   server.get('/strikes/:startMs', PRECOMPRESSED_ROUTE, async (request, reply) => {
     const { startMs } = parseRequestInput(parametersSchema, request.params);
-    const { gzipBody, cacheControl } = await responses.forceFetch(startMs).catch((cause: unknown) => {
-      throw new ApiError(503, 'database-unavailable', 'The database is unavailable', { cause });
-    });
+    const { gzipBody, cacheControl } = await responses.forceFetch(startMs).catch(throwDatabaseError);
     return reply.type('application/json').header('Cache-Control', cacheControl).send(gzipBody);
   });
 }

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
 
-import { deleteStrikesBefore, selectStrikesBetween } from '@/database/strikes';
+import { deleteStrikesBefore, selectStrikesInInterval } from '@/database/strikes';
 import type { UpstreamStatus } from '@/domain/strikes/feed-messages';
 import { type Clock, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { startPeriodicTask } from '@/server/periodic-task';
@@ -57,7 +57,7 @@ export function registerStrikes(
   registerHistoryRoute(server, clock, async (startMs, endMs) => {
     // Otherwise the first response after a database outage would be cached without the queued strikes.
     await writer.flushQueue();
-    return selectStrikesBetween(pool, startMs, endMs);
+    return selectStrikesInInterval(pool, startMs, endMs);
   });
 
   server.addHook('preClose', async () => feed.stop());
