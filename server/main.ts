@@ -19,14 +19,13 @@ async function serveUntilSignal(): Promise<void> {
   const logger = createRedactingLogger(pino());
   const clock = { getNowMs: Date.now };
   const providers = createProviders(config, clock);
-  listDisabledProviders(config).forEach((name) =>
-    logger.warn(`Provider ${name} is not configured and is disabled`),
-  );
 
   const pool = createPool(config.DATABASE_URL, (error) =>
     logger.error({ err: error }, 'Database connection failed'),
   );
   await migrateDatabase(pool);
+  for (const name of listDisabledProviders(config)) logger.warn(`Provider ${name} is not configured`);
+
   const server = await createServer({
     ...providers,
     pool,

@@ -1,0 +1,27 @@
+import { startLoopbackApnsServer } from './loopback-apns-server';
+import { startLoopbackServer } from './loopback-server';
+
+/**
+ * Returns the variables for providers that accept requests and never answer.
+ * FCM is absent, because its library would request an access token from Google.
+ */
+export async function startHangingProviders() {
+  const { url, requests } = await startLoopbackServer(() => undefined);
+  const apnsServer = await startLoopbackApnsServer(() => undefined);
+  const variables = {
+    BLITZORTUNG_URLS: url.replace('http', 'ws'),
+    NWS_BASE_URL: url,
+    NWS_USER_AGENT: 'Afterflash tests',
+    APNS_URL: apnsServer.url,
+    APNS_KEY_FILE: apnsServer.keyFile,
+    APNS_KEY_ID: 'FGHIJ67890',
+    APNS_TEAM_ID: 'ABCDE12345',
+    APNS_TOPIC: 'app.afterflash',
+    NODE_EXTRA_CA_CERTS: apnsServer.certificateFile,
+    RADAR_INDEX_URL: `${url}/weather-maps.json`,
+    GFS_BASE_URL: url,
+    PIRATE_WEATHER_BASE_URL: url,
+    PIRATE_WEATHER_API_KEY: 'rain-api-key',
+  };
+  return { variables, requests };
+}
