@@ -6,7 +6,7 @@ import { encodeCityData, type SourceCity } from './city-index/encode-city-data';
 import { readGeoNamesRecords, type GeoNamesRecord } from './city-index/geonames';
 import { createRegion } from './city-index/regions';
 
-const OUTPUT_PATH = 'assets/city-index.json';
+const OUTPUT_DIRECTORY = 'assets/city-index';
 const ATTRIBUTION = 'Derived from GeoNames (https://www.geonames.org), CC BY 4.0';
 
 const MIN_POPULATION = 5000;
@@ -37,6 +37,13 @@ function createSourceCity(record: GeoNamesRecord): SourceCity {
   };
 }
 
+function writeDataFile(fileName: string, data: object): void {
+  writeFileSync(`${OUTPUT_DIRECTORY}/${fileName}`, JSON.stringify({ attribution: ATTRIBUTION, ...data }));
+}
+
 const cities = readGeoNamesRecords().filter(isIndexed).map(createSourceCity);
-writeFileSync(OUTPUT_PATH, JSON.stringify({ attribution: ATTRIBUTION, ...encodeCityData(cities) }));
-console.log(`Wrote ${cities.length} cities to ${OUTPUT_PATH}`);
+const { regions, clusters, names, alternateNames } = encodeCityData(cities);
+// Two files, because the TypeScript language server does not read a file larger than 4 MB.
+writeDataFile('cities.json', { regions, clusters });
+writeDataFile('name-tables.json', { names, alternateNames });
+console.log(`Wrote ${cities.length} cities to ${OUTPUT_DIRECTORY}`);

@@ -1,7 +1,8 @@
-import cityData from '@/assets/city-index.json';
+import cities from '@/assets/city-index/cities.json';
+import nameTables from '@/assets/city-index/name-tables.json';
 import { createCityIndex, type CityIndex } from '@/domain/places/city-index';
 
 /** Works offline, so a search sends nothing from the phone. `npm run generate:cities` writes the data. */
 export function createBundledCityIndex(): CityIndex {
-  return createCityIndex(cityData);
+  return createCityIndex({ ...cities, ...nameTables });
 }

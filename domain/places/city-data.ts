@@ -29,7 +29,7 @@ export interface CityCluster extends Position {
 export type NameTable = Record<string, string>;
 
 /**
- * The format of assets/city-index.json. Cities stay in text rows until a lookup needs them,
+ * The content of assets/city-index/. Cities stay in text rows until a lookup needs them,
  * because constructing an object for each would block the JavaScript thread.
  */
 export interface CityData {

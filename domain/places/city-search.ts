@@ -12,14 +12,14 @@ import { createSearchKey, splitIntoSearchWords } from './search-text';
 const MAX_RESULT_COUNT = 6;
 const MAX_WORD_COUNT = 16;
 /** A shorter prefix has thousands of rows, each of which would need its region tested. */
-const MIN_PREFIX_LENGTH_BEFORE_REGION = 3;
+const MIN_PREFIX_LENGTH_BEFORE_REGION = 4;
 const POSTAL_CODE_PATTERN = /^\d{4,}$/;
 
 /** A match scores its population times `weight`, so Jackson precedes Jacksonville and Paris precedes Par. */
 const MATCH_TYPES = [
   { tableName: 'names', isPrefix: false, minKeyLength: 1, weight: 50 },
   { tableName: 'names', isPrefix: true, minKeyLength: 1, weight: 1 },
-  { tableName: 'alternateNames', isPrefix: false, minKeyLength: 2, weight: 10 },
+  { tableName: 'alternateNames', isPrefix: false, minKeyLength: 2, weight: 7 },
   { tableName: 'alternateNames', isPrefix: true, minKeyLength: 4, weight: 0.01 },
 ] as const;
 
@@ -31,18 +31,19 @@ interface Match {
 /** The largest cities whose row starts with `rowPrefix` and whose region's keywords contain every term. */
 function findCities(data: CityData, table: NameTable, rowPrefix: string, regionTerms: string[]): City[] {
   const rows = table[rowPrefix.charAt(0)] ?? '';
+  const searchString = ROW_SEPARATOR + rowPrefix;
   const cities: City[] = [];
-  let rowEnd = 0;
-  while (cities.length < MAX_RESULT_COUNT) {
-    const rowStart = rows.indexOf(ROW_SEPARATOR + rowPrefix, rowEnd);
-    if (rowStart === -1) break;
-    rowEnd = rows.indexOf(ROW_SEPARATOR, rowStart + 1);
-    const fields = rows.slice(rowStart, rowEnd).split(FIELD_SEPARATOR);
-    const [, regionIndex, clusterIndex, rowIndex] = fields;
-    const { keywords } = data.regions[Number(regionIndex)] as Region;
+  let rowStart = rows.indexOf(searchString);
+  while (rowStart !== -1 && cities.length < MAX_RESULT_COUNT) {
+    const rowEnd = rows.indexOf(ROW_SEPARATOR, rowStart + 1);
+    const indexFields = rows.slice(rows.indexOf(FIELD_SEPARATOR, rowStart) + 1, rowEnd);
+    // parseInt reads only the first field. Splitting every row would double the duration of a search.
+    const { keywords } = data.regions[parseInt(indexFields, 10)] as Region;
     if (regionTerms.every((term) => keywords.includes(term))) {
+      const [, clusterIndex, rowIndex] = indexFields.split(FIELD_SEPARATOR);
       cities.push(readCity(data, Number(clusterIndex), Number(rowIndex)));
     }
+    rowStart = rows.indexOf(searchString, rowEnd);
   }
   return cities;
 }

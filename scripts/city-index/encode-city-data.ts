@@ -18,23 +18,31 @@ export interface SourceCity extends Position {
   region: Region;
 }
 
-/** Halves `cities` at the median, on alternating axes, as a k-d tree does. */
-function partitionCities(cities: SourceCity[], axis: keyof Position): SourceCity[][] {
-  const sorted = [...cities].sort((first, second) => first[axis] - second[axis]);
-  if (sorted.length <= MAX_CLUSTER_SIZE) return [sorted];
-  const middleIndex = Math.floor(sorted.length / 2);
-  const halves = [sorted.slice(0, middleIndex), sorted.slice(middleIndex)];
-  return halves.flatMap((half) => partitionCities(half, axis === 'lat' ? 'lon' : 'lat'));
+function measureExtent(cities: SourceCity[], axis: keyof Position): { middleDeg: number; spanDeg: number } {
+  const minDeg = cities.reduce((min, city) => Math.min(min, city[axis]), Infinity);
+  const maxDeg = cities.reduce((max, city) => Math.max(max, city[axis]), -Infinity);
+  return { middleDeg: (minDeg + maxDeg) / 2, spanDeg: maxDeg - minDeg };
 }
 
-/** The smallest circle that is centred on one of `cities` and contains them all. */
+/** Halves the longer side of the bounding box until each part is small, which keeps the parts compact. */
+function partitionCities(cities: SourceCity[]): SourceCity[][] {
+  if (cities.length <= MAX_CLUSTER_SIZE) return [cities];
+  const axis = measureExtent(cities, 'lat').spanDeg > measureExtent(cities, 'lon').spanDeg ? 'lat' : 'lon';
+  const { middleDeg } = measureExtent(cities, axis);
+  return [
+    ...partitionCities(cities.filter((city) => city[axis] < middleDeg)),
+    ...partitionCities(cities.filter((city) => city[axis] >= middleDeg)),
+  ];
+}
+
+/** Centred on the city nearest to the middle of the bounding box. */
 function findBoundingCircle(cities: SourceCity[]): Omit<CityCluster, 'rows'> {
-  return cities
-    .map(({ lat, lon }) => {
-      const distancesKm = cities.map((city) => computeDistanceKm({ lat, lon }, city));
-      return { lat, lon, radiusKm: Math.ceil(Math.max(...distancesKm)) };
-    })
-    .reduce((smallest, circle) => (circle.radiusKm < smallest.radiusKm ? circle : smallest));
+  const middle = { lat: measureExtent(cities, 'lat').middleDeg, lon: measureExtent(cities, 'lon').middleDeg };
+  const { lat, lon } = cities.reduce((nearest, city) =>
+    computeDistanceKm(middle, city) < computeDistanceKm(middle, nearest) ? city : nearest,
+  );
+  const distancesKm = cities.map((city) => computeDistanceKm({ lat, lon }, city));
+  return { lat, lon, radiusKm: Math.ceil(Math.max(...distancesKm)) };
 }
 
 interface NameEntry {
@@ -59,9 +67,10 @@ function convertToSearchKey(name: string): string {
   return createSearchKey(splitIntoSearchWords(name));
 }
 
-/** Omits the keys that already find the city as a prefix of its name. */
 function listAlternateKeys({ name, alternateNames }: SourceCity): string[] {
-  return alternateNames.map(convertToSearchKey).filter((key) => !convertToSearchKey(name).startsWith(key));
+  return alternateNames
+    .map(convertToSearchKey)
+    .filter((key) => key !== '' && key !== convertToSearchKey(name));
 }
 
 export function encodeCityData(cities: SourceCity[]): CityData {
@@ -71,7 +80,7 @@ export function encodeCityData(cities: SourceCity[]): CityData {
   const encodeRow = (city: SourceCity): string =>
     [city.name, city.lat, city.lon, city.population, getRegionIndex(city)].join(FIELD_SEPARATOR);
 
-  const partitions = partitionCities(cities, 'lon');
+  const partitions = partitionCities(cities);
   const nameEntries = partitions
     .flatMap((partition, clusterIndex) =>
       partition.map((city, rowIndex) => ({ city, indexes: [getRegionIndex(city), clusterIndex, rowIndex] })),
