@@ -8,3 +8,7 @@ export function interpolateLinear(start: number, end: number, fraction: number):
   'worklet';
   return start + (end - start) * fraction;
 }
+
+export function computeMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}

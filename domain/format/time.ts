@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 // Constructing a formatter is slow on Hermes, so each is constructed once. They use the phone's locale and time zone.
 const clockTimeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
@@ -34,4 +34,9 @@ export function formatAge(ageMs: number): string {
   if (ageMs < MINUTE_MS) return 'just now';
   if (ageMs < HOUR_MS) return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
   return `${Math.floor(ageMs / HOUR_MS)} h ago`;
+}
+
+/** Rounded up, so that a countdown reaches 0 at `timeMs`. */
+export function countSecondsUntil(timeMs: number, nowMs: number): number {
+  return Math.ceil((timeMs - nowMs) / SECOND_MS);
 }

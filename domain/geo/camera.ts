@@ -86,3 +86,16 @@ export function fitCamera(center: Position, spanKm: number, spanDp: number): Cam
   const zoom = clampToRange(Math.log2(worldSize / WORLD_SIZE_AT_ZOOM_0), MIN_ZOOM, MAX_ZOOM);
   return { lat: center.lat, lon: center.lon, zoom };
 }
+
+/** A negative `marginDp` requires the point to be that far inside the edges. */
+export function isPointInView(size: Size, point: ScreenPoint, marginDp: number): boolean {
+  'worklet';
+  return (
+    Math.abs(point.x - size.width / 2) <= size.width / 2 + marginDp &&
+    Math.abs(point.y - size.height / 2) <= size.height / 2 + marginDp
+  );
+}
+
+export function expandViewport(viewport: Viewport, marginDp: number): Viewport {
+  return { ...viewport, width: viewport.width + 2 * marginDp, height: viewport.height + 2 * marginDp };
+}

@@ -8,6 +8,8 @@ export const MAX_STRIKE_AGE_MS = HOUR_MS;
 
 export interface Strike extends StrikeRecord {
   timeMs: number;
+  /** When the live feed delivered the strike, typically 5 s after `timeMs`. 0 for a strike from the history. */
+  receivedAtMs: number;
   mercatorX: number;
   mercatorY: number;
 }
@@ -19,12 +21,13 @@ export interface RelativeStrike {
   bearingDeg: number;
 }
 
-export function createStrike({ timeNs, lat, lon }: StrikeRecord): Strike {
+export function createStrike({ timeNs, lat, lon }: StrikeRecord, receivedAtMs = 0): Strike {
   return {
     timeNs,
     lat,
     lon,
     timeMs: convertNsToMs(timeNs),
+    receivedAtMs,
     mercatorX: computeMercatorX(lon),
     mercatorY: computeMercatorY(lat),
   };
