@@ -1,7 +1,7 @@
 const iosPreset = require('jest-expo/ios/jest-preset');
 
 const [presetIgnorePattern, ...otherIgnorePatterns] = iosPreset.transformIgnorePatterns;
-const UNTRANSPILED_PACKAGES = '@shopify/react-native-skia|gifted-charts-core';
+const UNTRANSPILED_PACKAGES = '@shopify/react-native-skia|@rapideditor/country-coder|gifted-charts-core';
 
 function createProject(platform) {
   return {
@@ -17,8 +17,10 @@ function createProject(platform) {
       '^@/(.*)$': '<rootDir>/$1',
       // expo-router/testing-library forces Reanimated's mock, with which the bottom sheet cannot render.
       '^react-native-reanimated/mock$': 'react-native-reanimated',
-      '^lucide-react-native$': require.resolve('lucide-react-native'),
+      // The package's React Native build is .mjs, which the preset does not transform.
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       presetIgnorePattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES}|`),
       ...otherIgnorePatterns,

@@ -1,5 +1,6 @@
 import type { TextStyle } from 'react-native';
 
+import type { AgeCategory } from '@/domain/strikes/strike-age';
 import type { WarningEvent } from '@/domain/warnings/warning';
 
 export const colors = {
@@ -15,6 +16,7 @@ export const colors = {
   textMuted: '#9AA8C4',
   accent: '#5CD6FF',
   onAccent: '#04121C',
+  switchOn: '#2BB4E6',
   bolt: '#FFD84D',
   boltHighlight: '#FFF3B8',
   onBolt: '#1A1204',
@@ -24,24 +26,25 @@ export const colors = {
   thunderRing: '#DCE4F7',
   danger: '#FF8FB5',
   dangerSurface: '#3A0F26',
+  severe: '#D6C4FF',
   white: '#FFFFFF',
 } as const;
 
 export type ColorName = keyof typeof colors;
 
-export const strikeColors = {
+export const strikeColors: Record<AgeCategory, string> = {
   flash: '#FFFFFF',
   fresh: '#FFD84D',
   recent: '#FF8A2B',
   old: '#B5482A',
-} as const;
+};
 
-/** From the lightest rain to the heaviest. Cool, so that strikes stay visible on it. */
-export const radarColors = ['#16345E', '#1F56A3', '#3B86E8', '#7DB9FF', '#CFE6FF'] as const;
+/** The ends of the ramp from light to heavy rain. Cool, so that strikes stay visible on it. */
+export const radarColors = { light: '#123E8C', heavy: '#A8DCFF' } as const;
 
-export const warningColors: Record<WarningEvent, { accent: string; surface: string; text: string }> = {
-  'Tornado Warning': { accent: '#FF4D8D', surface: colors.dangerSurface, text: colors.danger },
-  'Severe Thunderstorm Warning': { accent: '#C3A6FF', surface: '#241A47', text: '#D6C4FF' },
+export const warningColors: Record<WarningEvent, { accent: string; surface: string; text: ColorName }> = {
+  'Tornado Warning': { accent: '#FF4D8D', surface: colors.dangerSurface, text: 'danger' },
+  'Severe Thunderstorm Warning': { accent: '#C3A6FF', surface: '#241A47', text: 'severe' },
 };
 
 export const mapColors = {
@@ -54,7 +57,6 @@ export const mapColors = {
 
 /** Adds an alpha channel to a `#RRGGBB` colour. */
 export function applyOpacity(hexColor: string, opacity: number): string {
-  'worklet';
   const alpha = Math.round(opacity * 255);
   return hexColor + alpha.toString(16).padStart(2, '0');
 }
@@ -94,6 +96,11 @@ export const sizes = {
   icon: 20,
   iconLarge: 24,
   iconStroke: 1.75,
+  thumb: 26,
+  slider: 150,
+  histogram: 164,
+  /** A shorter backdrop is omitted. */
+  minBackdrop: 120,
   toolbar: 64,
   boltButton: 76,
   /** Windows shorter than this use the compact layouts. */
@@ -104,5 +111,9 @@ export const opacities = { pressed: 0.65, disabled: 0.45 } as const;
 
 export const shadows = {
   panel: '0 8px 24px rgba(0, 0, 0, 0.45)',
-  sheet: '0 -8px 32px rgba(0, 0, 0, 0.5)',
+  sheet: `0 -1px 0 ${colors.hairline}, 0 -8px 32px rgba(0, 0, 0, 0.5)`,
+  accentGlow: `0 0 8px ${applyOpacity(colors.accent, 0.7)}`,
+  pinGlow: `0 0 24px 14px ${applyOpacity(colors.accent, 0.4)}`,
+  boltGlow: `0 0 36px 4px ${applyOpacity(colors.approach, 0.42)}`,
+  thumb: '0 1px 3px rgba(0, 0, 0, 0.3)',
 } as const;

@@ -1,0 +1,54 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { useStores } from '@/components/app-context';
+import { colors, radii, shadows, sizes, spacing } from '@/components/theme';
+import { SECOND_MS } from '@/domain/time';
+
+import { Text } from './text';
+import { useScreenPadding } from './use-screen-padding';
+
+const TOAST_DURATION_MS = 5 * SECOND_MS;
+
+export function ToastHost(): ReactElement | null {
+  const { messages, dismissToast } = useStore(useStores().toastStore);
+  const { paddingBottom } = useScreenPadding();
+  const message = messages[0];
+
+  useEffect(() => {
+    if (!message) return;
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(dismissToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [message, dismissToast]);
+
+  if (!message) return null;
+  return (
+    <Animated.View
+      key={message}
+      entering={FadeInDown}
+      role="status"
+      style={[styles.toast, { bottom: paddingBottom + sizes.toolbar + spacing.xxxl }]}
+    >
+      <Text variant="bodyStrong" color="background" isCentered>
+        {message}
+      </Text>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.thunderRing,
+    boxShadow: shadows.panel,
+    pointerEvents: 'none',
+  },
+});
