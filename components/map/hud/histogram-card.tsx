@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { isUpToDate } from '@/client/strikes/strike-store';
+import { useStores } from '@/components/app-context';
+import type { MapScene } from '@/components/map/use-map-scene';
+import { colors, radii, sizes, spacing, strikeColors } from '@/components/theme';
+import { Row } from '@/components/ui/stack';
+import { surfaces } from '@/components/ui/surfaces';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { formatCount, formatStrikeCount } from '@/domain/format/count';
+import type { Viewport } from '@/domain/geo/camera';
+import { interpolateLinear } from '@/domain/numbers';
+import { buildHistogram, type StrikeHistogram } from '@/domain/strikes/histogram';
+
+const MIN_BAR_HEIGHT = 2;
+const MAX_BAR_HEIGHT = 26;
+/** Keeps a single strike from filling the whole height. */
+const MIN_FULL_SCALE_COUNT = 4;
+
+function HistogramBars({ bars }: Pick<StrikeHistogram, 'bars'>): ReactElement {
+  const fullScaleCount = Math.max(MIN_FULL_SCALE_COUNT, ...bars.map((bar) => bar.strikeCount));
+  return (
+    <Row style={styles.bars}>
+      {bars.map(({ strikeCount, ageCategory }, barIndex) => {
+        const height = interpolateLinear(MIN_BAR_HEIGHT, MAX_BAR_HEIGHT, strikeCount / fullScaleCount);
+        const backgroundColor = strikeCount > 0 ? strikeColors[ageCategory] : colors.control;
+        return <View key={barIndex} style={[styles.bar, { height, backgroundColor }]} />;
+      })}
+    </Row>
+  );
+}
+
+interface HistogramCardProps {
+  scene: MapScene;
+  viewport: Viewport;
+  /** Omits the axis. */
+  isCompact: boolean;
+  onPress: () => void;
+}
+
+/** The last hour of strikes in view, in the age colours: both the trend and the legend. */
+export function HistogramCard({ scene, viewport, isCompact, onPress }: HistogramCardProps): ReactElement {
+  const sampledScene = useStore(scene.sceneStore, (state) => state.sampledScene);
+  const isFeedUpToDate = useStore(useStores().strikeStore, isUpToDate);
+  const { bars, strikeCount, strikesPerMinute } = buildHistogram(sampledScene, viewport);
+  const isRateKnown = scene.status === 'live' ? isFeedUpToDate : scene.status === 'loaded';
+  const rate = formatCount(strikesPerMinute < 1 ? strikesPerMinute : Math.round(strikesPerMinute));
+
+  return (
+    <Touchable
+      aria-label={`Legend. ${formatStrikeCount(strikeCount)} in view in the last hour.`}
+      onPress={onPress}
+      style={[surfaces.panel, styles.card]}
+    >
+      <Row isSpread>
+        <Text variant="captionStrong" hasTabularDigits>
+          {isRateKnown ? rate : '–'} / min
+        </Text>
+        <Text variant="footnote" color="textMuted">
+          in view
+        </Text>
+      </Row>
+      <HistogramBars bars={bars} />
+      {!isCompact && (
+        <Row isSpread>
+          <Text variant="footnote" color="textMuted">
+            60 min
+          </Text>
+          <Text variant="footnote" color="textMuted">
+            {scene.status === 'live' ? 'now' : 'shared'}
+          </Text>
+        </Row>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    width: sizes.histogram,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+  },
+  bars: { height: MAX_BAR_HEIGHT, alignItems: 'flex-end', gap: 1.5 },
+  bar: { flex: 1, borderRadius: 1.5 },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { useHome } from '@/components/app-context';
+import type { MapMode } from '@/components/map/use-map-mode';
+import type { MapScene } from '@/components/map/use-map-scene';
+import { Spinner } from '@/components/ui/icon';
+
+import { MessageChip } from './chip';
+import { HomeChip } from './home-chip';
+import { HotspotChip } from './hotspot-chip';
+import { SharedStormChip } from './shared-storm-chip';
+
+export function ModeChip({
+  mode,
+  sceneStatus,
+}: {
+  mode: MapMode;
+  sceneStatus: MapScene['status'];
+}): ReactElement | null {
+  const home = useHome();
+  switch (mode.type) {
+    case 'home':
+      return home && <HomeChip home={home} />;
+    case 'searching':
+      return (
+        <MessageChip
+          icon={<Spinner color="bolt" />}
+          title="Listening for storms…"
+          detail="The map flies there as soon as strikes arrive."
+        />
+      );
+    case 'hotspot':
+      return <HotspotChip hotspot={mode.hotspot} rank={mode.previousHotspots.length + 1} />;
+    case 'shared':
+      return <SharedStormChip mode={mode} sceneStatus={sceneStatus} />;
+  }
+}

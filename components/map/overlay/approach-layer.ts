@@ -1,0 +1,41 @@
+import { colors } from '@/components/theme';
+import { isPointInView, projectPosition, type ScreenPoint, type Size } from '@/domain/geo/camera';
+import { RADIANS_PER_DEGREE, type Position } from '@/domain/geo/position';
+
+import type { Frame } from './frame';
+import { createGlowPaint, drawGlow } from './paints';
+
+const RADIUS_TO_VIEW_WIDTH = 0.62;
+/** The glow's centre is this far outside the view. */
+const EDGE_OFFSET_DP = 28;
+const MEAN_OPACITY = 0.52;
+const PULSE_AMPLITUDE = 0.07;
+const PULSE_PERIOD_MS = 4000;
+
+const glowPaint = createGlowPaint(colors.approach);
+
+/** The distance from `origin`, a point in the view, to its edge along the unit vector `direction`. */
+function computeDistanceToEdge(size: Size, origin: ScreenPoint, direction: ScreenPoint): number {
+  'worklet';
+  const horizontalSpace = direction.x > 0 ? size.width - origin.x : origin.x;
+  const verticalSpace = direction.y > 0 ? size.height - origin.y : origin.y;
+  return Math.min(horizontalSpace / Math.abs(direction.x), verticalSpace / Math.abs(direction.y));
+}
+
+/** Lights the edge of the view at `bearingDeg` from the observer, while the observer is in view. */
+export function drawApproachGlow(frame: Frame, observer: Position, bearingDeg: number): void {
+  'worklet';
+  const { canvas, viewport, nowMs, isMotionReduced } = frame;
+  const origin = projectPosition(viewport, observer);
+  if (!isPointInView(viewport, origin, -1)) return;
+  const bearing = bearingDeg * RADIANS_PER_DEGREE;
+  const direction = { x: Math.sin(bearing), y: -Math.cos(bearing) };
+  const distance = computeDistanceToEdge(viewport, origin, direction) + EDGE_OFFSET_DP;
+  const glow = {
+    x: origin.x + direction.x * distance,
+    y: origin.y + direction.y * distance,
+    radius: viewport.width * RADIUS_TO_VIEW_WIDTH,
+  };
+  const pulse = isMotionReduced ? 0 : Math.sin((2 * Math.PI * nowMs) / PULSE_PERIOD_MS);
+  drawGlow(canvas, glow, glowPaint, MEAN_OPACITY + PULSE_AMPLITUDE * pulse);
+}
