@@ -4,7 +4,7 @@ import { createStoredRecord, type KeyValueStorage } from '@/client/stored-record
 import type { ToastStore } from '@/client/toast-store';
 import { createDefaultSettings, settingsSchema, type Settings, type Units } from '@/domain/settings';
 
-interface SettingsState {
+export interface SettingsState {
   settings: Settings;
   /** Takes effect at once. If the storage fails, the change lasts until the app closes and a toast says so. */
   updateSettings: (changes: Partial<Settings>) => void;
