@@ -13,3 +13,11 @@ export class BackendError extends Error {
 export function isNotConfiguredError(error: unknown): boolean {
   return error instanceof BackendError && error.code === 'not-configured';
 }
+
+/** Resolves to null for an unconfigured provider, which is a lasting state rather than a failure. */
+export function catchNotConfigured<Result>(request: Promise<Result>): Promise<Result | null> {
+  return request.catch((error: unknown) => {
+    if (isNotConfiguredError(error)) return null;
+    throw error;
+  });
+}

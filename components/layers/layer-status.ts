@@ -1,0 +1,23 @@
+import { useEffect, useRef } from 'react';
+
+import { useShowToast } from '@/components/app-context';
+
+export type LayerStatus = 'off' | 'loading' | 'shown' | 'failed' | 'not-configured';
+
+/** What a layer's control says in place of its description. */
+export const LAYER_STATUS_TEXTS: Partial<Record<LayerStatus, string>> = {
+  loading: 'Loading…',
+  failed: 'Couldn’t load. Retrying shortly.',
+  'not-configured': 'Currently unavailable',
+};
+
+/** Shows one toast for an outage, however many retries fail before the layer recovers or is turned off. */
+export function useFailureToast(status: LayerStatus, message: string): void {
+  const showToast = useShowToast();
+  const hasShownToast = useRef(false);
+  useEffect(() => {
+    if (status === 'loading') return;
+    if (status === 'failed' && !hasShownToast.current) showToast(message);
+    hasShownToast.current = status === 'failed';
+  }, [status, message, showToast]);
+}
