@@ -1,0 +1,1 @@
+export { TestNotificationScreen as default } from '@/components/warnings/test-notification-screen';
