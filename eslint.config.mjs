@@ -74,6 +74,8 @@ export default defineConfig(
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'no-nested-ternary': 'error',
+      // Playwright requires the pattern for a fixture without dependencies.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
   {
