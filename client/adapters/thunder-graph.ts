@@ -1,10 +1,4 @@
-import type {
-  AudioBuffer,
-  AudioBufferSourceNode,
-  AudioNode,
-  BaseAudioContext,
-  BiquadFilterNode,
-} from 'react-native-audio-api';
+import type { AudioBuffer, AudioBufferSourceNode, AudioNode, BaseAudioContext } from 'react-native-audio-api';
 
 import type { ThunderOutput } from '@/client/thunder/thunder-output';
 import { generateShockNoise, PEAK_PERIOD_SAMPLE_COUNT } from '@/domain/thunder/shock-noise';
@@ -19,6 +13,7 @@ import { SECOND_MS } from '@/domain/time';
 const FADE_SECONDS = 0.3;
 const TIME_CONSTANTS_PER_FADE = 6;
 const VOLUME_TIME_CONSTANT_SECONDS = 0.02;
+const BUTTERWORTH_Q_DB = -3;
 const LIMITER_MAX_INPUT = 4;
 const LIMITER_MAX_OUTPUT = 0.98;
 /** Odd, so that silence maps to exactly 0. */
@@ -44,6 +39,14 @@ function createNoiseBuffer(context: BaseAudioContext): AudioBuffer {
   return buffer;
 }
 
+function createLowpass(context: BaseAudioContext, layer: ThunderLayer, startSeconds: number): AudioNode {
+  const lowpass = context.createBiquadFilter();
+  lowpass.type = 'lowpass';
+  lowpass.Q.value = BUTTERWORTH_Q_DB;
+  lowpass.frequency.setValueCurveAtTime(layer.lowpassCurveHz, startSeconds, layer.durationSeconds);
+  return lowpass;
+}
+
 function startLayer(
   layer: ThunderLayer,
   noise: AudioBuffer,
@@ -59,19 +62,19 @@ function startLayer(
   const highpass = context.createBiquadFilter();
   highpass.type = 'highpass';
   highpass.frequency.value = layer.highpassHz;
-  const createLowpass = (): BiquadFilterNode => {
-    const lowpass = context.createBiquadFilter();
-    lowpass.Q.value = -3;
-    lowpass.frequency.setValueCurveAtTime(layer.lowpassCurveHz, startSeconds, layer.durationSeconds);
-    return lowpass;
-  };
   const envelope = context.createGain();
   envelope.gain.setValueCurveAtTime(layer.gainCurve, startSeconds, layer.durationSeconds);
   const panner = context.createStereoPanner();
   panner.pan.value = layer.pan;
 
-  source.connect(highpass).connect(createLowpass()).connect(createLowpass()).connect(envelope);
-  envelope.connect(panner).connect(output);
+  // Air absorbs highs steeply. A single low-pass would leave a hiss.
+  source
+    .connect(highpass)
+    .connect(createLowpass(context, layer, startSeconds))
+    .connect(createLowpass(context, layer, startSeconds))
+    .connect(envelope)
+    .connect(panner)
+    .connect(output);
   source.start(startSeconds, layer.noiseOffset * noise.duration);
   source.stop(startSeconds + layer.durationSeconds);
   return source;

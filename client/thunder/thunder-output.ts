@@ -20,6 +20,6 @@ export interface ThunderOutput {
   /** Starts the audio hardware. Also resolves if the system refuses; `isRunning` then stays false. */
   resumeAudio: () => Promise<void>;
   suspendAudio: () => void;
-  /** Requires `isRunning`. */
+  /** Requires `isRunning`: only the audio thread empties the native graph queue, and a full queue blocks. */
   playThunder: (thunder: Thunder, options: PlaybackOptions) => ThunderSound;
 }

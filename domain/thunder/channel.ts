@@ -32,7 +32,9 @@ export interface Arrival {
   energy: number;
 }
 
-export interface ChannelArrivals {
+const IMPACT_ARRIVAL: Arrival = { delaySeconds: 0, energy: 1 };
+
+interface ChannelArrivals {
   trunk: Arrival[];
   leftBranch: Arrival[];
   rightBranch: Arrival[];
@@ -98,7 +100,7 @@ export function traceChannel(
     );
   };
   return {
-    trunk: traceArrivals(0, { x: 0, y: 0, z: 1 }, heightKm),
+    trunk: [IMPACT_ARRIVAL, ...traceArrivals(0, { x: 0, y: 0, z: 1 }, heightKm)],
     leftBranch: traceBranch(),
     rightBranch: traceBranch(),
   };

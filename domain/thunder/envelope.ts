@@ -1,7 +1,5 @@
 import type { Arrival } from './channel';
 
-export const ENVELOPE_POINTS_PER_SECOND = 50;
-
 export interface EnvelopeShape {
   durationSeconds: number;
   /** Time constant of the energy of one arrival. */
@@ -10,6 +8,13 @@ export interface EnvelopeShape {
   attackSeconds: number;
 }
 
+interface Envelope {
+  /** At equal time steps. The first and the last are 0. */
+  amplitudes: Float32Array;
+  peakAmplitude: number;
+}
+
+const ENVELOPE_POINTS_PER_SECOND = 50;
 const REVERBERATION_SECONDS = 1.1;
 /** Total reverberant energy divided by total direct energy. */
 const REVERBERATION_RATIO = 0.6;
@@ -26,8 +31,7 @@ function sumArrivalEnergies(arrivals: Arrival[], pointCount: number): Float32Arr
   return energies;
 }
 
-/** Amplitude at equal time steps. It starts and ends at 0, and its maximum is 1. */
-export function computeEnvelope(arrivals: Arrival[], shape: EnvelopeShape): Float32Array {
+export function computeEnvelope(arrivals: Arrival[], shape: EnvelopeShape): Envelope {
   const lastIndex = Math.round(shape.durationSeconds * ENVELOPE_POINTS_PER_SECOND);
   const attackPointCount = shape.attackSeconds * ENVELOPE_POINTS_PER_SECOND;
   const directWeight = 1 - Math.exp(-1 / (shape.decaySeconds * ENVELOPE_POINTS_PER_SECOND));
@@ -36,15 +40,27 @@ export function computeEnvelope(arrivals: Arrival[], shape: EnvelopeShape): Floa
   let reverberantEnergy = 0;
   let peakAmplitude = 0;
 
-  const amplitudes = sumArrivalEnergies(arrivals, lastIndex + 1).map((energy, index) => {
-    directEnergy += (energy - directEnergy) * directWeight;
+  const energies = sumArrivalEnergies(arrivals, lastIndex + 1);
+  const amplitudes = new Float32Array(lastIndex + 1);
+  for (let index = 0; index <= lastIndex; index++) {
+    directEnergy += ((energies[index] as number) - directEnergy) * directWeight;
     reverberantEnergy += (directEnergy - reverberantEnergy) * reverberantWeight;
     const attackGain = Math.min(1, ONSET_GAIN + index / attackPointCount);
     const releaseGain = 1 - index / lastIndex;
     const amplitude =
       Math.sqrt(directEnergy + reverberantEnergy * REVERBERATION_RATIO) * attackGain * releaseGain;
-    peakAmplitude = Math.max(peakAmplitude, amplitude);
-    return amplitude;
-  });
-  return amplitudes.map((amplitude) => amplitude / peakAmplitude);
+    amplitudes[index] = amplitude;
+    if (amplitude > peakAmplitude) peakAmplitude = amplitude;
+  }
+  return { amplitudes, peakAmplitude };
+}
+
+/** A parameter curve that has `silenceValue` where the envelope is 0 and `peakValue` at its peak. */
+export function scaleEnvelope(
+  { amplitudes, peakAmplitude }: Envelope,
+  silenceValue: number,
+  peakValue: number,
+): Float32Array {
+  const scale = (peakValue - silenceValue) / peakAmplitude;
+  return amplitudes.map((amplitude) => silenceValue + amplitude * scale);
 }

@@ -11,7 +11,7 @@ const SEED = 1;
 export const PEAK_PERIOD_SAMPLE_COUNT = 64;
 
 /**
- * A loopable signal with an RMS of about 1, made of the N-shaped pressure waves into which shocks decay.
+ * A loopable signal made of the N-shaped pressure waves into which shocks decay.
  * Their amplitudes have a long tail, so that it crackles where Gaussian noise would hiss.
  */
 export function generateShockNoise(): Float32Array<ArrayBuffer> {

@@ -1,10 +1,9 @@
 import { RADIANS_PER_DEGREE } from '@/domain/geo/position';
-import { interpolateLinear } from '@/domain/numbers';
 import { createRandomGenerator, type RandomGenerator } from '@/domain/random';
 
 import { computeBands, type Band } from './bands';
 import { traceChannel, type Arrival } from './channel';
-import { computeEnvelope } from './envelope';
+import { computeEnvelope, scaleEnvelope } from './envelope';
 import type { Thunder } from './thunder';
 
 /** Nearer strikes sound as if at this distance, which bounds the gain. */
@@ -12,6 +11,7 @@ const MIN_DISTANCE_KM = 0.7;
 const CRACK_DISTANCE_LIMIT_KM = 3;
 const RETURN_STROKE_COUNT = 4;
 const MAX_STROKE_INTERVAL_SECONDS = 0.16;
+/** Above the speed of sound, because a branch is not straight. Its arrivals then fill the sound's duration. */
 const BRANCH_KM_PER_SECOND = 0.5;
 const MAX_PAN = 0.6;
 const BRANCH_PAN_OFFSET = 0.4;
@@ -43,10 +43,8 @@ function createLayer(band: Band, arrivals: Arrival[], pan: number, random: Rando
     pitchHz,
     highpassHz,
     noiseOffset: random(),
-    lowpassCurveHz: envelope.map(
-      (amplitude) => lowpassHz * interpolateLinear(MIN_LOWPASS_RATIO, 1, amplitude),
-    ),
-    gainCurve: envelope.map((amplitude) => gain * amplitude),
+    lowpassCurveHz: scaleEnvelope(envelope, lowpassHz * MIN_LOWPASS_RATIO, lowpassHz),
+    gainCurve: scaleEnvelope(envelope, 0, gain),
     pan,
   };
 }
