@@ -27,16 +27,21 @@ function formatRing(ring: [number, number][]): string {
 }
 
 /**
- * Queues `warning` for each subscription whose cell touches its area. A device that already has a delivery
- * for the event is queued again only when the threat level rises.
+ * Queues `warning` for subscriptions whose cell touches its area, at most `maxCount` a polygon, and returns
+ * their count. A device that already has a delivery for the event is queued again only when the threat rises.
  */
-export async function enqueueDeliveries(database: Queryable, warning: Warning, nowMs: number): Promise<void> {
+export async function enqueueDeliveries(
+  database: Queryable,
+  warning: Warning,
+  { nowMs, maxCount }: { nowMs: number; maxCount: number },
+): Promise<number> {
+  let queuedCount = 0;
   for (const polygon of warning.polygons) {
     const [outerRing, ...holes] = polygon.map(formatRing);
     // ON CONFLICT alone would wait for the rows that workers have claimed, so EXCEPT omits them first.
     // NOT EXISTS would too, but it gets a quadratic plan while the event is new to the planner's statistics.
     // Without FOR KEY SHARE, one concurrently deleted subscription fails the whole statement.
-    await database.query(
+    const { rowCount } = await database.query(
       `INSERT INTO warning_deliveries (device_id, platform, event_key, priority, threat_level, next_attempt_at)
        SELECT device_id, platform, $1::text, $2, $3::smallint, $4
        FROM warning_subscriptions
@@ -45,6 +50,7 @@ export async function enqueueDeliveries(database: Queryable, warning: Warning, n
          EXCEPT
          SELECT device_id FROM warning_deliveries WHERE event_key = $1 AND threat_level >= $3
        )
+       LIMIT $7
        FOR KEY SHARE
        ON CONFLICT (device_id, event_key) DO UPDATE
        SET threat_level = $3, next_attempt_at = $4, attempt_count = 0
@@ -56,9 +62,12 @@ export async function enqueueDeliveries(database: Queryable, warning: Warning, n
         new Date(nowMs),
         outerRing,
         holes,
+        maxCount,
       ],
     );
+    queuedCount += rowCount ?? 0;
   }
+  return queuedCount;
 }
 
 /**

@@ -10,6 +10,8 @@ import { hasPolygon, type ActiveAlerts } from './active-alerts';
 import type { AlertSource } from './alert-source';
 import { parseAlert, type Alert } from './parse-alert';
 
+const ENQUEUE_BATCH_SIZE = 10_000;
+
 interface PollDependencies {
   pool: Pool;
   clock: Clock;
@@ -47,12 +49,16 @@ function parseAlerts(features: unknown[], logger: FastifyBaseLogger): Alert[] {
   });
 }
 
-/** One transaction, so that workers see a raised threat together with the deliveries that it queues. */
-function matchSubscriptions(pool: Pool, { warning, sentAtMs }: Alert, nowMs: number): Promise<void> {
-  return runInTransaction(pool, async (transaction) => {
-    await saveWarning(transaction, warning, sentAtMs);
-    // Another instance, or this one before a restart, can have stored a later version.
-    const latestWarning = await getWarning(transaction, warning.eventKey);
-    await enqueueDeliveries(transaction, latestWarning, nowMs);
-  });
+/** Commits in batches, so that the first pushes for a large city do not wait until its last is queued. */
+async function matchSubscriptions(pool: Pool, { warning, sentAtMs }: Alert, nowMs: number): Promise<void> {
+  let queuedCount: number;
+  do {
+    queuedCount = await runInTransaction(pool, async (transaction) => {
+      // This locks the event, so that two instances do not match it at the same time.
+      await saveWarning(transaction, warning, sentAtMs);
+      // Another instance, or this one before a restart, can have stored a later version.
+      const latestWarning = await getWarning(transaction, warning.eventKey);
+      return enqueueDeliveries(transaction, latestWarning, { nowMs, maxCount: ENQUEUE_BATCH_SIZE });
+    });
+  } while (queuedCount >= ENQUEUE_BATCH_SIZE);
 }

@@ -10,6 +10,7 @@ import { buildRectangleRing } from '@/test/support/build-warning';
 import {
   buildSubscription,
   createWarningsBackend,
+  insertSubscriptions,
   setUpWarningsDatabase,
 } from '@/test/support/warnings-backend';
 
@@ -105,6 +106,12 @@ test('a device that subscribes after a warning has left the list is not notified
   await backend.addSubscriber();
   await backend.pollAndDeliver([]);
   expect(backend.sentPushes).toEqual([]);
+});
+
+test('one poll queues more subscribers than one batch holds', async () => {
+  await insertSubscriptions(database, 10_001);
+  await backend.pollFeatures([issuance]);
+  expect((await database.selectRows('warning_deliveries')).length).toBe(10_001);
 });
 
 test('the backend notifies exactly the cells for which the phone shows the banner', async () => {
