@@ -31,20 +31,22 @@ export async function selectStrikesNearTimes(
   return rows;
 }
 
-/** Returns the strikes from `startMs` (inclusive) to `endMs` (exclusive), oldest first. */
-export async function selectStrikesInInterval(
+/**
+ * Returns a JSON array of the StrikeRecords from `startMs` (inclusive) to `endMs` (exclusive), oldest first.
+ * PostgreSQL serializes it, because parsing thousands of rows here would delay the live feed.
+ */
+export async function selectStrikesAsJson(
   database: Queryable,
   startMs: number,
   endMs: number,
-): Promise<StrikeRecord[]> {
-  const { rows } = await database.query<StrikeRecord>(
-    `SELECT time_ns::text AS "timeNs", lat, lon
-     FROM strikes
-     WHERE time_ns >= $1::bigint * 1000000 AND time_ns < $2::bigint * 1000000
-     ORDER BY time_ns`,
+): Promise<string> {
+  const { rows } = await database.query<{ json: string | null }>(
+    `SELECT array_to_json(array_agg(record ORDER BY time_ns))::text AS json
+     FROM strikes, LATERAL (SELECT time_ns::text AS "timeNs", lat, lon) AS record
+     WHERE time_ns >= $1::bigint * 1000000 AND time_ns < $2::bigint * 1000000`,
     [startMs, endMs],
   );
-  return rows;
+  return rows[0]?.json ?? '[]';
 }
 
 export async function deleteStrikesBefore(database: Queryable, timeMs: number): Promise<void> {

@@ -13,6 +13,8 @@ import { createRedactingLogger } from './redacting-logger';
 
 /** Only a database that has stopped answering makes a shutdown take this long. */
 const SHUTDOWN_TIMEOUT_MS = 20 * SECOND_MS;
+/** After a restart all phones reconnect at once. With Node's default of 511, some connections are reset. */
+const LISTEN_BACKLOG = 8192;
 
 async function serveUntilSignal(): Promise<void> {
   const config = parseConfig(process.env);
@@ -39,7 +41,7 @@ async function serveUntilSignal(): Promise<void> {
     androidCertificateFingerprints: config.ANDROID_CERTIFICATE_FINGERPRINTS,
   });
   const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  await server.listen({ host: config.HOST, port: config.PORT });
+  await server.listen({ host: config.HOST, port: config.PORT, backlog: LISTEN_BACKLOG });
 
   await stopSignal;
   setTimeout(exitWithError, SHUTDOWN_TIMEOUT_MS, new Error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`));

@@ -5,7 +5,7 @@ import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
-import { HISTORY_INTERVAL_MS, type StrikeRecord } from '@/domain/strikes/feed-messages';
+import { HISTORY_INTERVAL_MS } from '@/domain/strikes/feed-messages';
 import { MAX_STRIKE_AGE_MS } from '@/domain/strikes/strike';
 import { type Clock, HOUR_MS, SECOND_MS } from '@/domain/time';
 import { parseRequestInput, throwDatabaseError } from '@/server/api-error';
@@ -45,7 +45,7 @@ const compressWithGzip = promisify(gzip);
 export function registerHistoryRoute(
   server: FastifyInstance,
   clock: Clock,
-  loadStrikes: (startMs: number, endMs: number) => Promise<StrikeRecord[]>,
+  loadStrikesJson: (startMs: number, endMs: number) => Promise<string>,
 ): void {
   // Concurrent requests for one interval share one call of fetchMethod.
   const responses = new LRUCache<number, { gzipBody: Buffer; cacheControl: string }>({
@@ -60,8 +60,8 @@ export function registerHistoryRoute(
       const isImmutable = clock.getNowMs() - endMs > MAX_STRIKE_AGE_MS + WRITE_MARGIN_MS;
       const { ttlMs, cacheControl } = isImmutable ? IMMUTABLE_POLICY : MUTABLE_POLICY;
       options.ttl = ttlMs;
-      const strikes = await loadStrikes(startMs, endMs);
-      return { gzipBody: await compressWithGzip(JSON.stringify({ strikes })), cacheControl };
+      const body = `{"strikes":${await loadStrikesJson(startMs, endMs)}}`;
+      return { gzipBody: await compressWithGzip(body), cacheControl };
     },
   });
 

@@ -1,9 +1,10 @@
 import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
 
-import { deleteStrikesBefore, selectStrikesInInterval } from '@/database/strikes';
+import { deleteStrikesBefore, selectStrikesAsJson } from '@/database/strikes';
 import type { UpstreamStatus } from '@/domain/strikes/feed-messages';
 import { type Clock, HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { ApiError } from '@/server/api-error';
 import { startPeriodicTask } from '@/server/periodic-task';
 
 import { startBlitzortungClient } from './blitzortung-client';
@@ -53,11 +54,18 @@ export function registerStrikes(
     onError: (error) => server.log.error({ err: error }, 'Deleting expired strikes failed'),
   });
 
-  server.get('/feed', { websocket: true }, feed.addClient);
+  server.route({
+    method: 'GET',
+    url: '/feed',
+    wsHandler: feed.addClient,
+    handler: () => {
+      throw new ApiError(400, 'invalid-request', 'Upgrade: must be websocket');
+    },
+  });
   registerHistoryRoute(server, clock, async (startMs, endMs) => {
     // Otherwise the first response after a database outage would be cached without the queued strikes.
     await writer.flushQueue();
-    return selectStrikesInInterval(pool, startMs, endMs);
+    return selectStrikesAsJson(pool, startMs, endMs);
   });
 
   server.addHook('preClose', async () => feed.stop());

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 
-import { selectStrikesInInterval } from '@/database/strikes';
+import { selectStrikesAsJson } from '@/database/strikes';
 import { type DevDatabase, openTemporarySchema } from '@/dev/dev-database';
 
 /** One temporary schema for the test file, whose strikes are deleted before each test. */
@@ -12,6 +12,6 @@ export function setUpStrikeDatabase() {
   return database;
 }
 
-export function selectAllStrikes(database: DevDatabase) {
-  return selectStrikesInInterval(database.pool, 0, 9e12);
+export async function selectAllStrikes(database: DevDatabase) {
+  return JSON.parse(await selectStrikesAsJson(database.pool, 0, 9e12));
 }

@@ -48,11 +48,11 @@ test.each([
 
 test('concurrent and repeated requests share one query', async () => {
   const { server } = await createTestHttpServer();
-  const loadStrikes = vi.fn(async () => [STRIKE]);
-  registerHistoryRoute(server, createFakeClock(), loadStrikes);
+  const loadStrikesJson = vi.fn(async () => '[]');
+  registerHistoryRoute(server, createFakeClock(), loadStrikesJson);
   await Promise.all(Array.from({ length: 20 }, () => server.inject(HISTORY_URL)));
   await server.inject(HISTORY_URL);
-  expect(loadStrikes).toHaveBeenCalledOnce();
+  expect(loadStrikesJson).toHaveBeenCalledOnce();
 });
 
 test('a cached response is replaced after 5 s', async () => {

@@ -57,6 +57,11 @@ test('clients are told when the upstream has been silent for 30 s', async () => 
   await expect.poll(() => [...new Set(feed.getStatuses())]).toEqual(['live', 'down']);
 });
 
+test('a request to the feed without a WebSocket upgrade answers 400', async () => {
+  const { server } = await startTestRelay(database.pool);
+  expect((await server.inject('/feed')).statusCode).toBe(400);
+});
+
 test('strikes over 25 hours old are deleted', async () => {
   const retainedStrike = buildStrikeRecord({ timeMs: TEST_TIME_MS - 25 * HOUR_MS });
   const expiredStrike = buildStrikeRecord({ timeMs: TEST_TIME_MS - 25 * HOUR_MS - 1 });
