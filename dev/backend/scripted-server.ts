@@ -54,7 +54,10 @@ export async function startScriptedServer(
   // A change of scenario does not wait for requests in progress.
   server.addHook('preClose', async () => server.server.closeAllConnections());
   server.addHook('onClose', async () => player.stop());
-  await server.listen({ host, port });
+  await server.listen({ host, port }).catch(async (error: unknown) => {
+    await server.close();
+    throw error;
+  });
   await player.deliverDueStrikes();
   return { port: (server.server.address() as AddressInfo).port, player, close: () => server.close() };
 }
