@@ -112,7 +112,7 @@ const config: ExpoConfig = {
     }),
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     // react-native-view-recorder captures frames with an API that Android 8 introduced.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [

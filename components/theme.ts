@@ -10,6 +10,7 @@ export const colors = {
   control: '#3A4868',
   panel: 'rgba(17, 26, 46, 0.94)',
   hairline: 'rgba(255, 255, 255, 0.09)',
+  creditBacking: 'rgba(12, 19, 36, 0.88)',
   scrim: 'rgba(3, 5, 12, 0.66)',
   text: '#F2F5FB',
   textSecondary: '#C4CEE2',
@@ -40,7 +41,7 @@ export const strikeColors: Record<AgeCategory, string> = {
 };
 
 /** The ends of the ramp from light to heavy rain. Cool, so that strikes stay visible on it. */
-export const radarColors = { light: '#123E8C', heavy: '#A8DCFF' } as const;
+export const radarColors = { light: '#10357F', heavy: '#5FBDFF' } as const;
 
 export const warningColors: Record<WarningEvent, { accent: string; surface: string; text: ColorName }> = {
   'Tornado Warning': { accent: '#FF4D8D', surface: colors.dangerSurface, text: 'danger' },
@@ -95,6 +96,7 @@ export const sizes = {
   iconSmall: 16,
   icon: 20,
   iconLarge: 24,
+  iconHero: 32,
   iconStroke: 1.75,
   thumb: 26,
   slider: 150,
@@ -102,7 +104,7 @@ export const sizes = {
   /** A shorter backdrop is omitted. */
   minBackdrop: 120,
   toolbar: 64,
-  boltButton: 76,
+  boltButton: 74,
   /** Windows shorter than this use the compact layouts. */
   compactWindowHeight: 700,
 } as const;

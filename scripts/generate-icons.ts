@@ -6,10 +6,18 @@ import { PNG } from 'pngjs';
 import type { Size } from '@/domain/geo/camera';
 
 import { drawLinkPreview, LINK_PREVIEW_SIZE } from './icons/link-preview';
-import { drawGlowingMark, drawIconBackground, drawMonochromeMark, positionFragment } from './icons/mark';
+import {
+  drawGlowingMark,
+  drawIconBackground,
+  drawMonochromeMark,
+  markShapes,
+  positionFragment,
+} from './icons/mark';
 
 const ICON_SIZE = 1024;
 const NOTIFICATION_ICON_SIZE = 96;
+/** Three times the largest size in dp at which the app shows the mark. */
+const IN_APP_MARK_SIZE = 192;
 const APP_ICON_MARK_SCALE = 0.82;
 /** Launchers can crop everything outside a circle of 66/108 of the image. */
 const ADAPTIVE_MARK_SCALE = 0.52;
@@ -49,6 +57,7 @@ const imagesByPath = {
   'assets/icons/adaptive-monochrome.png': renderIcon(ICON_SIZE, [drawMonochromeMark(), ADAPTIVE_MARK_SCALE]),
   'assets/icons/notification.png': renderIcon(NOTIFICATION_ICON_SIZE, [drawMonochromeMark(), 1]),
   'assets/icons/splash.png': renderIcon(ICON_SIZE, [drawGlowingMark(), SPLASH_MARK_SCALE]),
+  'assets/brand/mark.png': renderIcon(IN_APP_MARK_SIZE, [markShapes, 1]),
   'assets/brand/link-preview.png': renderPng(LINK_PREVIEW_SIZE, drawLinkPreview()),
 };
 

@@ -13,7 +13,11 @@ export function createBackendRadarSource(backendUrl: string): RadarSource {
     },
     fetchTile: async (frameId, { z, x, y }) => {
       const response = await requestBackend(`${backendUrl}/radar/${frameId}/${z}/${x}/${y}.png`);
-      return new Uint8Array(await response.arrayBuffer());
+      const png = new Uint8Array(await response.arrayBuffer());
+      // On Android, Expo's fetch resolves with the bytes received so far if the connection breaks.
+      const contentLength = Number(response.headers.get('Content-Length'));
+      if (png.length < contentLength) throw new Error(`The tile has ${png.length} of ${contentLength} bytes`);
+      return png;
     },
   };
 }

@@ -24,7 +24,7 @@ interface PlaceSearchProps {
 }
 
 function LocationRow({ onFound }: { onFound: (pin: Pin) => void }): ReactElement {
-  const [detail, setDetail] = useState('Or type a town. The search stays on this phone.');
+  const [detail, setDetail] = useState('Or type the name of your town');
   const { isLocating, locateDevice } = useDeviceLocation({ onFound, onFailure: setDetail });
   return (
     <PressableRow

@@ -43,7 +43,7 @@ export function WelcomeScreen(): ReactElement {
       </MeasuredView>
       <Column gap="lg" style={[styles.content, { paddingBottom }]}>
         <Row gap="sm">
-          <Logo size={spacing.xxxl} />
+          <Logo size={sizes.iconHero} />
           <Text variant="heading">Afterflash</Text>
         </Row>
         <Text variant="hero" role="heading">

@@ -13,14 +13,18 @@ import { LAYER_STATUS_TEXTS, type LayerStatus } from './layer-status';
 
 // The rows that the Layers sheet and Settings share.
 
-export function SoundSwitchRow({ description }: { description?: string }): ReactElement {
+export function SoundSwitchRow(): ReactElement {
   const { settings, updateSettings } = useSettings();
   const isPhoneMuted = useStore(useStores().thunderStore, (state) => state.isPhoneMuted);
   return (
     <SwitchRow
       glyph={AudioLines}
       title="Thunder sound"
-      detail={settings.soundOn && isPhoneMuted ? 'Silent while your phone is muted' : description}
+      detail={
+        settings.soundOn && isPhoneMuted
+          ? 'Your phone is muted right now'
+          : 'Plays unless your phone is muted'
+      }
       isOn={settings.soundOn}
       onChange={(soundOn) => updateSettings({ soundOn })}
     />

@@ -73,8 +73,8 @@ export function LayersSheet({ radar, windStatus, onClose }: LayersSheetProps): R
           <RadarSwitchRow radar={radar} />
           {radar.layer && <RadarScale />}
           {radar.layer && <RadarOpacityRow />}
-          <WindSwitchRow status={windStatus} description="Surface wind, derived from NOAA GFS" />
-          <SoundSwitchRow description="Plays when a ring reaches home" />
+          <WindSwitchRow status={windStatus} description="Derived from NOAA GFS" />
+          <SoundSwitchRow />
         </ListSection>
         {attribution && <TextLink label={attribution.text} url={attribution.url} />}
       </Column>

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useHome, useStores } from '@/components/app-context';
 import { spacing } from '@/components/theme';
 import { EdgeFade } from '@/components/ui/edge-fade';
-import { Text } from '@/components/ui/text';
 import type { Camera, Size } from '@/domain/geo/camera';
 import type { Warning } from '@/domain/warnings/warning';
 
-import { STRIKE_CREDIT } from './hud/map-credits';
+import { MapCredits, STRIKE_CREDIT } from './map-credits';
 import { MapSurface } from './map-surface';
 import { MapOverlay } from './overlay/map-overlay';
 import { useMapCamera } from './use-map-camera';
@@ -33,9 +32,7 @@ export function HeaderMap({ initialCamera, size, summary, warnings }: HeaderMapP
         <MapOverlay camera={camera} sceneStore={strikeStore} isLive observer={home} warnings={warnings} />
       </MapSurface>
       <EdgeFade edge="bottom" height={FADE_HEIGHT} />
-      <Text variant="footnote" color="textMuted" maxFontSizeMultiplier={1} style={styles.credit}>
-        {STRIKE_CREDIT}
-      </Text>
+      <MapCredits lines={[STRIKE_CREDIT]} style={styles.credit} />
     </View>
   );
 }

@@ -101,6 +101,7 @@ function SizedMapScreen({ start, size }: { start: MapStart; size: Size }): React
       height={size.height}
       focusFraction={selection?.focusFraction}
       sheet={sheet && renderSheet(sheet)}
+      isSheetModal={sheet?.name === 'share'}
     >
       <MapSurface
         camera={camera}

@@ -8,7 +8,7 @@ import { applyOpacity, colors, spacing } from '@/components/theme';
 import { MeasuredView } from '@/components/ui/measured-view';
 import { Column, Row } from '@/components/ui/stack';
 import { MaxTextScaleContext, Text } from '@/components/ui/text';
-import { clampToRange, interpolateLinear } from '@/domain/numbers';
+import { interpolateLinear } from '@/domain/numbers';
 import { RAIN_FORECAST_MINUTE_COUNT, RAIN_THRESHOLDS_MM_H, type RainMinute } from '@/domain/weather/rain';
 import { computeRainBarFraction, isWetMinute } from '@/domain/weather/rain-summary';
 
@@ -25,9 +25,9 @@ const GUIDES = [
 
 interface RainChartProps {
   minutes: RainMinute[];
-  touchedIndex: number | null;
-  /** Receives null when the finger lifts. */
-  onTouch: (index: number | null) => void;
+  touchedMinute?: RainMinute;
+  /** Receives no minute when the finger lifts. */
+  onTouch: (minute?: RainMinute) => void;
 }
 
 function createBar(minute: RainMinute, isTouched: boolean): { value: number; frontColor: string } {
@@ -40,17 +40,16 @@ function createBar(minute: RainMinute, isTouched: boolean): { value: number; fro
   };
 }
 
-function Plot({ minutes, touchedIndex, onTouch, width }: RainChartProps & { width: number }): ReactElement {
+function Plot({ minutes, touchedMinute, onTouch, width }: RainChartProps & { width: number }): ReactElement {
   const slotWidth = width / RAIN_FORECAST_MINUTE_COUNT;
   const barWidth = slotWidth * BAR_TO_SLOT_RATIO;
-  const reportTouch = ({ x }: { x: number }): void =>
-    onTouch(clampToRange(Math.floor(x / slotWidth), 0, minutes.length - 1));
+  const reportTouch = ({ x }: { x: number }): void => onTouch(minutes[Math.floor(x / slotWidth)]);
   const scrubGesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
     .onBegin(reportTouch)
     .onUpdate(reportTouch)
-    .onFinalize(() => onTouch(null));
+    .onFinalize(() => onTouch());
 
   return (
     <GestureDetector gesture={scrubGesture}>
@@ -61,7 +60,7 @@ function Plot({ minutes, touchedIndex, onTouch, width }: RainChartProps & { widt
           ))}
         </Svg>
         <BarChart
-          data={minutes.map((minute, index) => createBar(minute, index === touchedIndex))}
+          data={minutes.map((minute) => createBar(minute, minute === touchedMinute))}
           width={width}
           height={CHART_HEIGHT}
           maxValue={1}

@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactElement } from 'react';
@@ -12,66 +12,49 @@ import { Sheet } from '@/components/ui/sheet';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
-import { formatAge, formatClockTime } from '@/domain/format/time';
-import { roundPosition } from '@/domain/geo/position';
+import { formatAge } from '@/domain/format/time';
+import { roundPosition, type Position } from '@/domain/geo/position';
 import { MINUTE_MS } from '@/domain/time';
-import { RAIN_CACHE_TIME_MS, RAIN_GRID_DEG, type RainMinute } from '@/domain/weather/rain';
+import { RAIN_CACHE_TIME_MS, RAIN_GRID_DEG, type RainForecast, type RainMinute } from '@/domain/weather/rain';
 import { getRemainingMinutes, summarizeRain } from '@/domain/weather/rain-summary';
 
 import { RainChart } from './rain-chart';
-import { describeRain, describeRainFailure, formatIntensity } from './rain-texts';
+import { describeRain, describeRainFailure, describeRainMinute } from './rain-texts';
 
-interface ForecastProps {
-  /** Empty while loading. */
-  minutes: RainMinute[];
-  detail: string;
-  nowMs: number;
-}
-
-function Forecast({ minutes, detail, nowMs }: ForecastProps): ReactElement {
-  const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
-  const remainingMinutes = getRemainingMinutes(minutes, nowMs);
-  const touched = touchedIndex === null ? undefined : remainingMinutes[touchedIndex];
+/** `firstMinute` is absent while the forecast loads. */
+function ForecastFooter({ firstMinute, nowMs }: { firstMinute?: RainMinute; nowMs: number }): ReactElement {
   return (
-    <Column>
-      <Text color={touched ? 'text' : 'textSecondary'}>
-        {touched
-          ? `${formatIntensity(touched.intensityMmH)} at ${formatClockTime(Date.parse(touched.time))}`
-          : detail}
-      </Text>
-      <RainChart minutes={remainingMinutes} touchedIndex={touchedIndex} onTouch={setTouchedIndex} />
-      <Row gap="sm" isSpread>
-        {minutes[0] ? (
-          <Text variant="footnote" color="textMuted">
-            Updated {formatAge(nowMs - Date.parse(minutes[0].time))}
-          </Text>
-        ) : (
-          <Spinner />
-        )}
-        <TextLink label="Forecast by Pirate Weather" url="https://pirateweather.net/" />
-      </Row>
-    </Column>
+    <Row gap="sm" isSpread>
+      {firstMinute ? (
+        <Text variant="footnote" color="textMuted">
+          Updated {formatAge(nowMs - Date.parse(firstMinute.time))}
+        </Text>
+      ) : (
+        <Spinner />
+      )}
+      <TextLink label="Forecast by Pirate Weather" url="https://pirateweather.net/" />
+    </Row>
   );
 }
 
-/** The forecast is requested only while this sheet is open, and only for a rounded position. */
-export function RainSheet({ onClose }: { onClose: () => void }): ReactElement {
+/** The forecast is requested only while the sheet is open, and only for a rounded position. */
+function useRainForecast(home: Position | null): UseQueryResult<RainForecast> {
   const { rainSource } = useServices();
-  const home = useHome();
-  const nowMs = useNowMs(MINUTE_MS);
   const position = home && roundPosition(home, RAIN_GRID_DEG);
-  const {
-    data: forecast,
-    error,
-    isFetching,
-    refetch,
-  } = useQuery({
+  return useQuery({
     queryKey: ['rain', position],
     queryFn: position ? () => rainSource.fetchRainForecast(position) : skipToken,
     staleTime: RAIN_CACHE_TIME_MS,
     gcTime: RAIN_CACHE_TIME_MS,
     refetchInterval: RAIN_CACHE_TIME_MS,
   });
+}
+
+export function RainSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const home = useHome();
+  const nowMs = useNowMs(MINUTE_MS);
+  const { data: forecast, error, isFetching, refetch } = useRainForecast(home);
+  const [touchedMinute, setTouchedMinute] = useState<RainMinute>();
   const minutes = forecast?.status === 'available' ? forecast.minutes : [];
   const summary = summarizeRain(minutes, nowMs);
   const sheetProps = { overline: 'Next hour at home', onClose };
@@ -88,8 +71,19 @@ export function RainSheet({ onClose }: { onClose: () => void }): ReactElement {
       ? describeRain(summary)
       : { title: 'Checking for rain…', detail: 'Loading the forecast' };
     return (
-      <Sheet {...sheetProps} title={title}>
-        <Forecast minutes={minutes} detail={detail} nowMs={nowMs} />
+      <Sheet
+        {...sheetProps}
+        title={title}
+        subtitle={touchedMinute ? describeRainMinute(touchedMinute) : detail}
+      >
+        <Column>
+          <RainChart
+            minutes={getRemainingMinutes(minutes, nowMs)}
+            touchedMinute={touchedMinute}
+            onTouch={setTouchedMinute}
+          />
+          <ForecastFooter firstMinute={minutes[0]} nowMs={nowMs} />
+        </Column>
       </Sheet>
     );
   }

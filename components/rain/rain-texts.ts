@@ -2,15 +2,20 @@ import { isNotConfiguredError } from '@/client/backend-error';
 import { isProviderLimitError } from '@/client/weather/weather-sources';
 import { formatCount } from '@/domain/format/count';
 import { formatClockTime } from '@/domain/format/time';
+import type { RainMinute } from '@/domain/weather/rain';
 import type { RainPeak, RainSummary } from '@/domain/weather/rain-summary';
 
 /** "9 mm/h" */
-export function formatIntensity(intensityMmH: number): string {
+function formatIntensity(intensityMmH: number): string {
   return `${formatCount(intensityMmH)} mm/h`;
 }
 
 function describePeak({ timeMs, intensityMmH }: RainPeak): string {
   return `Heaviest around ${formatClockTime(timeMs)}, ${formatIntensity(intensityMmH)}`;
+}
+
+export function describeRainMinute({ time, intensityMmH }: RainMinute): string {
+  return `${formatIntensity(intensityMmH)} at ${formatClockTime(Date.parse(time))}`;
 }
 
 export function describeRain(summary: RainSummary): { title: string; detail: string } {

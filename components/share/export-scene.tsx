@@ -4,11 +4,11 @@ import { useStore } from 'zustand';
 
 import type { SceneStore } from '@/client/strikes/scene-store';
 import type { Radar } from '@/components/layers/use-radar';
-import { STRIKE_CREDIT } from '@/components/map/hud/map-credits';
+import { MapCredits, STRIKE_CREDIT } from '@/components/map/map-credits';
 import { MapSurface } from '@/components/map/map-surface';
 import { MapOverlay } from '@/components/map/overlay/map-overlay';
 import { useMapCamera } from '@/components/map/use-map-camera';
-import { colors, spacing } from '@/components/theme';
+import { colors, sizes, spacing } from '@/components/theme';
 import { Logo } from '@/components/ui/logo';
 import { Column, Row } from '@/components/ui/stack';
 import { MaxTextScaleContext, Text } from '@/components/ui/text';
@@ -26,7 +26,7 @@ function LogoStrip({ sceneStore, viewport }: { sceneStore: SceneStore; viewport:
   const { strikeCount } = useMemo(() => buildHistogram(scene, viewport), [scene, viewport]);
   return (
     <Row gap="sm" style={[styles.strip, { transform: [{ scale: viewport.width / STRIP_WIDTH }] }]}>
-      <Logo size={spacing.xxxl + spacing.xs} />
+      <Logo size={sizes.iconHero} />
       <Column isFlexible>
         <Row isSpread>
           <Text variant="smallFigure">Afterflash</Text>
@@ -68,11 +68,7 @@ export function ExportScene({ sideLength, camera, sceneStore, radar }: ExportSce
         <MapSurface camera={mapCamera} summary="Preview of the map that will be shared">
           <MapOverlay camera={mapCamera} sceneStore={sceneStore} isLive={false} radar={radar} />
         </MapSurface>
-        {radar && (
-          <Text variant="footnote" color="textSecondary" style={styles.radarCredit}>
-            {radar.frame.attribution.text}
-          </Text>
-        )}
+        {radar && <MapCredits lines={[radar.frame.attribution.text]} style={styles.radarCredit} />}
       </View>
       <LogoStrip sceneStore={sceneStore} viewport={mapCamera.idleViewport} />
     </MaxTextScaleContext>

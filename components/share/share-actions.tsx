@@ -18,6 +18,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { surfaces } from '@/components/ui/surfaces';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 
 /** Options and progress have one height, so that the recorded view does not move when a capture starts. */
 const ACTION_HEIGHT = 76;
@@ -78,10 +79,11 @@ interface ShareActionsProps {
 export function ShareActions({ onSharePicture, onShareClip, onShareLink }: ShareActionsProps): ReactElement {
   const { status, cancelExport } = useStore(useStores().exportStore);
   const errorMessage = ERROR_MESSAGES[status.type];
+  useAnnouncement(errorMessage);
   const noteColor = errorMessage ? 'danger' : 'textMuted';
   return (
     <Column gap="md">
-      <Row gap="sm" accessible aria-live="polite" style={styles.note}>
+      <Row gap="sm" accessible style={styles.note}>
         <Icon glyph={errorMessage ? CircleAlert : EyeOff} color={noteColor} size={sizes.iconSmall} />
         <Text variant="caption" color={noteColor} numberOfLines={1}>
           {errorMessage ?? 'Your home is left out.'}

@@ -8,6 +8,7 @@ import { Icon } from './icon';
 import { Column, Row } from './stack';
 import { surfaces } from './surfaces';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 /** Reports a data problem above the map. */
 export function Banner({
@@ -19,8 +20,9 @@ export function Banner({
   title: string;
   detail?: string;
 }): ReactElement {
+  useAnnouncement(title);
   return (
-    <Row gap="md" accessible role="alert" aria-live="polite" style={[surfaces.panel, styles.banner]}>
+    <Row gap="md" accessible role="alert" style={[surfaces.panel, styles.banner]}>
       <Icon glyph={glyph} />
       <Column isFlexible>
         <Text variant="bodyStrong">{title}</Text>

@@ -8,21 +8,15 @@ interface IconProps {
   glyph: LucideIcon;
   color?: ColorName;
   size?: number;
-  isFilled?: boolean;
 }
 
 /** Decorative: the control or text beside it has the label. */
-export function Icon({
-  glyph: Glyph,
-  color = 'textSecondary',
-  size = sizes.icon,
-  isFilled,
-}: IconProps): ReactElement {
+export function Icon({ glyph: Glyph, color = 'textSecondary', size = sizes.icon }: IconProps): ReactElement {
   return (
     <View aria-hidden>
       <Glyph
         color={colors[color]}
-        fill={isFilled ? colors[color] : 'none'}
+
         size={size}
         strokeWidth={sizes.iconStroke}
       />

@@ -28,7 +28,7 @@ export function MessageScreen({ glyph, title, message, children }: MessageScreen
           <View style={[styles.ring, styles.outerRing]}>
             <View style={styles.ring}>
               <View style={[styles.ring, styles.disc]}>
-                <Icon glyph={glyph} color="accent" size={spacing.xxxl} />
+                <Icon glyph={glyph} color="accent" size={sizes.iconHero} />
               </View>
             </View>
           </View>

@@ -7,6 +7,7 @@ import { Icon } from './icon';
 import { Row } from './stack';
 import { surfaces } from './surfaces';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   glyph: LucideIcon;
@@ -16,8 +17,9 @@ interface NoticeProps {
 
 /** Explains a state or a failure beside the control that it affects. */
 export function Notice({ glyph, color = 'textSecondary', message }: NoticeProps): ReactElement {
+  useAnnouncement(message);
   return (
-    <Row gap="md" accessible role="alert" aria-live="polite" style={surfaces.raisedCard}>
+    <Row gap="md" accessible role="alert" style={surfaces.raisedCard}>
       <Icon glyph={glyph} color={color} />
       <Text variant="caption" color={color}>
         {message}

@@ -16,6 +16,7 @@ interface SheetAvoidingViewProps {
   /** The height in the view, from 0 at the top to 1 at the bottom, that must stay visible above the sheet. */
   focusFraction?: number;
   sheet: ReactNode;
+  isSheetModal: boolean;
   children: ReactNode;
 }
 
@@ -24,6 +25,7 @@ export function SheetAvoidingView({
   height,
   focusFraction = 0.5,
   sheet,
+  isSheetModal,
   children,
 }: SheetAvoidingViewProps): ReactElement {
   const { paddingTop } = useScreenPadding();
@@ -35,7 +37,9 @@ export function SheetAvoidingView({
   }));
   return (
     <>
-      <Animated.View style={[StyleSheet.absoluteFill, shiftStyle]}>{children}</Animated.View>
+      <Animated.View aria-hidden={isSheetModal} style={[StyleSheet.absoluteFill, shiftStyle]}>
+        {children}
+      </Animated.View>
       <EdgeFade edge="top" height={paddingTop} />
       <SheetTopContext value={sheetTop}>{sheet}</SheetTopContext>
     </>

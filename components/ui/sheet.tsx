@@ -21,10 +21,14 @@ import { useScreenPadding } from './use-screen-padding';
 /** Receives the distance from the top of the screen to the sheet, as the sheet moves. */
 export const SheetTopContext = createContext<SharedValue<number> | undefined>(undefined);
 
+/** Only a vertical drag moves the sheet. On Android it would otherwise take the touches of a slider. */
+const DRAG_THRESHOLDS_DP: [number, number] = [-10, 10];
+
 interface SheetProps {
   title: string;
   /** A small line above the title. */
   overline?: string;
+  subtitle?: string;
   /** A modal sheet dims the screen. Behind any other, the map stays usable. */
   isModal?: boolean;
   /** Keeps the sheet still: it cannot be dragged, scrolled or closed by a tap outside. */
@@ -43,7 +47,15 @@ function SheetHandle(): ReactElement {
 }
 
 /** Opens when it is mounted, at the height of its content. */
-export function Sheet({ title, overline, isModal, isLocked, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  overline,
+  subtitle,
+  isModal,
+  isLocked,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const sheetTop = use(SheetTopContext);
   const { paddingTop, paddingBottom } = useScreenPadding();
@@ -74,29 +86,33 @@ export function Sheet({ title, overline, isModal, isLocked, onClose, children }:
       accessibilityLabel={null}
       topInset={paddingTop}
       animatedPosition={sheetTop}
-      enablePanDownToClose
-      enableContentPanningGesture={!isLocked}
-      enableHandlePanningGesture={!isLocked}
+      // Changing enableContentPanningGesture instead would remount the content.
+      enablePanDownToClose={!isLocked}
+      enableOverDrag={!isLocked}
+      activeOffsetY={DRAG_THRESHOLDS_DP}
       backdropComponent={isModal ? renderBackdrop : undefined}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onClose={onClose}
     >
       <BottomSheetScrollView scrollEnabled={!isLocked}>
-        <Column gap="lg" style={[styles.content, { paddingBottom }]}>
-          <Row gap="md">
-            <Column isFlexible>
-              {overline && (
-                <Text variant="caption" color="textMuted">
-                  {overline}
+        <Column gap="lg" onAccessibilityEscape={closeSheet} style={[styles.content, { paddingBottom }]}>
+          <Column gap="xxs">
+            <Row gap="md">
+              <Column isFlexible>
+                {overline && (
+                  <Text variant="caption" color="textMuted">
+                    {overline}
+                  </Text>
+                )}
+                <Text variant="heading" role="heading">
+                  {title}
                 </Text>
-              )}
-              <Text variant="heading" role="heading">
-                {title}
-              </Text>
-            </Column>
-            <IconButton label="Close" glyph={X} onPress={closeSheet} />
-          </Row>
+              </Column>
+              <IconButton label="Close" glyph={X} onPress={closeSheet} />
+            </Row>
+            {subtitle && <Text color="textSecondary">{subtitle}</Text>}
+          </Column>
           {children}
         </Column>
       </BottomSheetScrollView>

@@ -1,25 +1,26 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/components/app-context';
-import { colors, radii, shadows, sizes, spacing } from '@/components/theme';
+import { colors, radii, shadows, spacing } from '@/components/theme';
 import { SECOND_MS } from '@/domain/time';
 
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 import { useScreenPadding } from './use-screen-padding';
 
 const TOAST_DURATION_MS = 5 * SECOND_MS;
 
 export function ToastHost(): ReactElement | null {
   const { messages, dismissToast } = useStore(useStores().toastStore);
-  const { paddingBottom } = useScreenPadding();
+  const { paddingTop } = useScreenPadding();
   const message = messages[0];
+  useAnnouncement(message);
 
   useEffect(() => {
     if (!message) return;
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(dismissToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [message, dismissToast]);
@@ -28,9 +29,9 @@ export function ToastHost(): ReactElement | null {
   return (
     <Animated.View
       key={message}
-      entering={FadeInDown}
+      entering={FadeInUp}
       role="status"
-      style={[styles.toast, { bottom: paddingBottom + sizes.toolbar + spacing.xxxl }]}
+      style={[styles.toast, { top: paddingTop }]}
     >
       <Text variant="bodyStrong" color="background" isCentered>
         {message}
@@ -46,7 +47,7 @@ const styles = StyleSheet.create({
     right: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radii.card,
+    borderRadius: radii.panel,
     backgroundColor: colors.thunderRing,
     boxShadow: shadows.panel,
     pointerEvents: 'none',

@@ -10,6 +10,7 @@ import { Column } from '@/components/ui/stack';
 import { surfaces } from '@/components/ui/surfaces';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { formatClockTime } from '@/domain/format/time';
 import { getWarningTitle, type Warning } from '@/domain/warnings/warning';
 
@@ -53,6 +54,7 @@ export function WarningButton({
 export function WarningBanner(): ReactElement {
   const [mostSevere, ...others] = useLocalWarnings();
   const isOutOfDate = useIsWarningListOutOfDate();
+  useAnnouncement(mostSevere && `${getWarningTitle(mostSevere)} in effect`);
   return (
     <>
       {mostSevere && <WarningButton warning={mostSevere} otherCount={others.length} />}

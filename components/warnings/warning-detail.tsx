@@ -25,7 +25,7 @@ import { computeWarningCamera } from '@/domain/warnings/warning-camera';
 import { useLocalWarnings } from './use-active-warnings';
 import { WarningButton } from './warning-banner';
 import { WARNING_GLYPHS } from './warning-glyphs';
-import { WarningText } from './warning-text';
+import { WarningDescription, WarningInstruction } from './warning-text';
 
 function AreaMap({ warning }: { warning: Warning }): ReactElement {
   return (
@@ -86,11 +86,11 @@ export function WarningDetail({ warning }: { warning: Warning }): ReactElement {
 
   return (
     <View style={surfaces.screen}>
-      <View style={[styles.backButton, { top: paddingTop }]}>
-        <IconButton label="Back" glyph={ArrowLeft} onPress={navigateBack} />
-      </View>
       <ScrollView>
         <AreaMap warning={warning} />
+        <View style={[styles.backButton, { top: paddingTop }]}>
+          <IconButton label="Back" glyph={ArrowLeft} onPress={navigateBack} />
+        </View>
         <Column gap="lg" style={[styles.content, { paddingBottom }]}>
           <Column gap="sm">
             <StatusPill warning={warning} nowMs={nowMs} />
@@ -99,11 +99,7 @@ export function WarningDetail({ warning }: { warning: Warning }): ReactElement {
             </Text>
             <Text color="textMuted">{warning.headline}</Text>
           </Column>
-          {!isExpired && warning.instruction !== '' && (
-            <View style={[styles.instruction, { backgroundColor: warningColors[warning.event].surface }]}>
-              <Text variant="bodyStrong">{warning.instruction}</Text>
-            </View>
-          )}
+          {!isExpired && warning.instruction !== '' && <WarningInstruction warning={warning} />}
           <ListSection>
             <ListRow glyph={MapIcon} title={warning.areaDesc} detail="Area" />
             {isExpired ? (
@@ -113,19 +109,19 @@ export function WarningDetail({ warning }: { warning: Warning }): ReactElement {
             )}
           </ListSection>
           <OtherWarnings eventKey={warning.eventKey} />
-          <WarningText text={warning.description} />
+          <WarningDescription warning={warning} />
           <Text variant="footnote" color="textMuted">
             From the National Weather Service. Afterflash is not an emergency service.
           </Text>
         </Column>
       </ScrollView>
-      <EdgeFade edge="top" height={paddingTop + spacing.xl} />
+      <EdgeFade edge="top" height={paddingTop} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  backButton: { position: 'absolute', left: spacing.lg, zIndex: 1 },
+  backButton: { position: 'absolute', left: spacing.lg },
   map: { aspectRatio: 1.3 },
   content: { paddingHorizontal: spacing.xl },
   pill: {
@@ -135,5 +131,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs + spacing.xxs,
     borderRadius: radii.card,
   },
-  instruction: { padding: spacing.lg, borderRadius: radii.card },
 });

@@ -4,11 +4,14 @@ export interface WarningParagraph {
   text: string;
 }
 
+/** As in "has issued a" followed by the bullet "Tornado Warning for...". */
+const BULLET_INSIDE_SENTENCE_PATTERN = /([a-z])\n\n\* /g;
 const LABEL_PATTERN = /^([A-Z])([A-Z ]{2,20})\.\.\.(?=.)/;
 
 /** Converts the teletype conventions of a warning's description to paragraphs. The wording is unchanged. */
 export function splitWarningParagraphs(description: string): WarningParagraph[] {
   return description
+    .replace(BULLET_INSIDE_SENTENCE_PATTERN, '$1 ')
     .split('\n\n')
     .filter((paragraph) => paragraph !== '')
     .map((paragraph) => {

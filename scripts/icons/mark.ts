@@ -5,7 +5,7 @@ import { colors } from '@/components/theme';
 // Each function returns an SVG fragment in the mark's coordinates: a 96 × 96 square with its centre at 48, 48.
 
 const MARK_SIZE = 96;
-const markShapes = readFileSync('assets/brand/mark.svg', 'utf8').replace(/<\/?svg[^>]*>/g, '');
+export const markShapes = readFileSync('assets/brand/mark.svg', 'utf8').replace(/<\/?svg[^>]*>/g, '');
 
 /** Scales `fragment` to `size` pixels and centres it on `x`, `y`. */
 export function positionFragment(fragment: string, x: number, y: number, size: number): string {

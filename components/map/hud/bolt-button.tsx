@@ -1,12 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { useServices } from '@/components/app-context';
 import { colors, radii, shadows, sizes, spacing } from '@/components/theme';
-import { Icon } from '@/components/ui/icon';
+import { BoltIcon } from '@/components/ui/bolt-icon';
 import { Touchable } from '@/components/ui/touchable';
 
 const GLOW_PULSE = {
@@ -32,7 +31,7 @@ export function BoltButton({ onPress }: { onPress: () => void }): ReactElement {
     >
       <Animated.View style={[styles.glow, !isMotionReduced && GLOW_PULSE]} />
       <LinearGradient colors={[colors.boltHighlight, colors.bolt, colors.approach]} style={styles.face}>
-        <Icon glyph={Zap} color="onBolt" size={spacing.xxxl} isFilled />
+        <BoltIcon color="onBolt" size={sizes.iconHero} />
       </LinearGradient>
     </Touchable>
   );

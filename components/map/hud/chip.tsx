@@ -44,13 +44,13 @@ interface MessageChipProps {
 export function MessageChip({ icon, title, detail, badge }: MessageChipProps): ReactElement {
   return (
     <Chip icon={icon} spokenLabel={`${title}. ${detail}`}>
-      <Text variant="leadStrong">{title}</Text>
       <Row gap="sm" isSpread>
-        <Text variant="caption" color="textMuted">
-          {detail}
-        </Text>
+        <Text variant="leadStrong">{title}</Text>
         {badge}
       </Row>
+      <Text variant="caption" color="textMuted">
+        {detail}
+      </Text>
     </Chip>
   );
 }

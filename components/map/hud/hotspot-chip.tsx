@@ -1,10 +1,10 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Zap from 'lucide-react-native/icons/zap';
 import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices, useStores } from '@/components/app-context';
 import { sizes } from '@/components/theme';
+import { BoltIcon } from '@/components/ui/bolt-icon';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -24,7 +24,7 @@ export function HotspotChip({ hotspot, rank }: { hotspot: Hotspot; rank: number 
   return (
     <Chip
       spokenLabel={`${title}: ${formatStrikeCount(strikeCount)} in 10 min. ${placeName}`}
-      icon={<Icon glyph={Zap} color="bolt" isFilled />}
+      icon={<BoltIcon color="bolt" size={sizes.icon} />}
       footer={
         <Row gap="xs" isFlexible>
           <Icon glyph={MapPin} size={sizes.iconSmall} />

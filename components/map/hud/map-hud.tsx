@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 
+import { MapCredits, STRIKE_CREDIT } from '@/components/map/map-credits';
 import type { MapCamera } from '@/components/map/use-map-camera';
 import type { MapModeControls } from '@/components/map/use-map-mode';
 import type { MapScene } from '@/components/map/use-map-scene';
@@ -10,11 +10,11 @@ import { Column, Row } from '@/components/ui/stack';
 import { FIXED_LAYOUT_TEXT_SCALE, MaxTextScaleContext } from '@/components/ui/text';
 import { useScreenPadding } from '@/components/ui/use-screen-padding';
 import { WarningBanner } from '@/components/warnings/warning-banner';
+import { formatClockTime } from '@/domain/format/time';
 import type { RadarFrame } from '@/domain/weather/radar';
 
 import { FeedBanner } from './feed-banner';
 import { HistogramCard } from './histogram-card';
-import { MapCredits } from './map-credits';
 import { ModeActions } from './mode-actions';
 import { ModeChip } from './mode-chip';
 import { Toolbar, type ToolbarSheetName } from './toolbar';
@@ -35,9 +35,12 @@ interface MapHudProps {
 /** The panels and buttons above the map. Touches between them reach the map. */
 export function MapHud({ camera, controls, scene, radarFrame, onOpenSheet }: MapHudProps): ReactElement {
   const screenPadding = useScreenPadding();
+  const radarCredits = radarFrame
+    ? [`Radar at ${formatClockTime(radarFrame.timeMs)}`, radarFrame.attribution.text]
+    : [];
   return (
     <MaxTextScaleContext value={FIXED_LAYOUT_TEXT_SCALE}>
-      <Animated.View entering={FadeIn} style={[styles.hud, styles.passThrough, screenPadding]}>
+      <View style={[styles.hud, styles.passThrough, screenPadding]}>
         <Column gap="sm" style={styles.passThrough}>
           <ModeChip mode={controls.mode} sceneStatus={scene.status} />
           <FeedBanner />
@@ -48,7 +51,7 @@ export function MapHud({ camera, controls, scene, radarFrame, onOpenSheet }: Map
         </Column>
         <Column gap="sm" style={styles.passThrough}>
           <Row gap="sm" isSpread style={[styles.legends, styles.passThrough]}>
-            <MapCredits radarFrame={radarFrame} />
+            <MapCredits lines={[...radarCredits, STRIKE_CREDIT]} style={styles.credits} />
             <HistogramCard
               scene={scene}
               viewport={camera.idleViewport}
@@ -58,7 +61,7 @@ export function MapHud({ camera, controls, scene, radarFrame, onOpenSheet }: Map
           </Row>
           <Toolbar onOpenSheet={onOpenSheet} onPressBolt={controls.showNextStorm} />
         </Column>
-      </Animated.View>
+      </View>
     </MaxTextScaleContext>
   );
 }
@@ -68,4 +71,6 @@ const styles = StyleSheet.create({
   passThrough: { pointerEvents: 'box-none' },
   actions: { flexWrap: 'wrap' },
   legends: { alignItems: 'flex-end' },
+  // Leaves the base map's logo uncovered.
+  credits: { marginBottom: spacing.md },
 });

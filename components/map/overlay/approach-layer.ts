@@ -1,18 +1,19 @@
-import { colors } from '@/components/theme';
+import { colors, strikeColors } from '@/components/theme';
 import { isPointInView, projectPosition, type ScreenPoint, type Size } from '@/domain/geo/camera';
 import { RADIANS_PER_DEGREE, type Position } from '@/domain/geo/position';
 
 import type { Frame } from './frame';
 import { createGlowPaint, drawGlow } from './paints';
 
-const RADIUS_TO_VIEW_WIDTH = 0.62;
+const RADIUS_TO_VIEW_WIDTH = 0.5;
 /** The glow's centre is this far outside the view. */
-const EDGE_OFFSET_DP = 28;
-const MEAN_OPACITY = 0.52;
+const EDGE_OFFSET_DP = 16;
+const MEAN_OPACITY = 0.72;
 const PULSE_AMPLITUDE = 0.07;
 const PULSE_PERIOD_MS = 4000;
 
-const glowPaint = createGlowPaint(colors.approach);
+// Translucent amber looks olive on the blue map, so the glow turns orange as it fades.
+const glowPaint = createGlowPaint(colors.approach, strikeColors.recent);
 
 /** The distance from `origin`, a point in the view, to its edge along the unit vector `direction`. */
 function computeDistanceToEdge(size: Size, origin: ScreenPoint, direction: ScreenPoint): number {

@@ -32,9 +32,11 @@ export function createStrokePaint(color: string, strokeWidth: number): SkPaint {
 const GLOW_OPACITIES = [1, 0.72, 0.32, 0.09, 0];
 
 /** A radial gradient of radius 1 around the origin, for `drawGlow`. */
-export function createGlowPaint(color: string): SkPaint {
+export function createGlowPaint(centerColor: string, outerColor = centerColor): SkPaint {
   const paint = Skia.Paint();
-  const gradientColors = GLOW_OPACITIES.map((opacity) => Skia.Color(applyOpacity(color, opacity)));
+  const gradientColors = GLOW_OPACITIES.map((opacity) =>
+    Skia.Color(applyOpacity(opacity > 0.5 ? centerColor : outerColor, opacity)),
+  );
   paint.setShader(Skia.Shader.MakeRadialGradient({ x: 0, y: 0 }, 1, gradientColors, null, TileMode.Clamp));
   return paint;
 }

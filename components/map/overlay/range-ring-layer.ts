@@ -17,7 +17,7 @@ const RING_OPACITY = 0.32;
 const MIN_RADIUS_DP = 12;
 const MIN_LABELLED_RADIUS_DP = 21;
 
-const ringPaint = createStrokePaint(colors.accent, 1);
+const ringPaint = createStrokePaint(colors.accent, 1.3);
 const labelPaint = createFillPaint(colors.accent);
 const labelOutlinePaint = createStrokePaint(colors.background, 3);
 

@@ -9,7 +9,7 @@ import type { Frame } from './frame';
 import { createStrokePaint, drawCircle } from './paints';
 
 const MIN_RADIUS_DP = 3;
-const INITIAL_OPACITY = 0.62;
+const INITIAL_OPACITY = 0.56;
 
 const ringPaint = createStrokePaint(colors.thunderRing, 1);
 

@@ -1,4 +1,4 @@
-import { mapColors, typography } from '@/components/theme';
+import { applyOpacity, mapColors, typography } from '@/components/theme';
 import {
   createViewport,
   isPointInView,
@@ -15,6 +15,9 @@ import type { Geography, Outline } from './geography';
 
 const DETAIL_MIN_ZOOM = 6;
 const LABEL_SPACING = { x: 104, y: 52 };
+const MAX_LABEL_LENGTH = 16;
+/** From this zoom a label is below its city, clear of the pin in Set home. Further out it is above. */
+const LABEL_BELOW_MIN_ZOOM = 10;
 /** Each zoom level labels cities that are this many times smaller. */
 const POPULATION_RATIO_PER_ZOOM = 4;
 const MIN_POPULATION_AT_ZOOM_8 = 3000;
@@ -63,9 +66,10 @@ function drawCityLabels(
   for (const city of cities) {
     if (city.population < minPopulation) break;
     const point = projectPosition(viewport, city);
-    if (!isPointInView(viewport, point, -24) || isCrowded(point)) continue;
+    if (!isPointInView(viewport, point, -36) || city.name.length > MAX_LABEL_LENGTH || isCrowded(point))
+      continue;
     labelPoints.push(point);
-    context.fillText(city.name, point.x, point.y - typography.footnote.lineHeight);
+    context.fillText(city.name, point.x, point.y + (zoom >= LABEL_BELOW_MIN_ZOOM ? 20 : -14));
   }
 }
 
@@ -89,7 +93,8 @@ export function drawBaseMap(
   context.fillRect(0, 0, size.width, size.height);
   const countries = isDetailed ? geography.countries : geography.coarseCountries;
   drawOutlines(context, viewport, countries, { stroke: mapColors.border, fill: mapColors.land });
-  if (isDetailed) drawOutlines(context, viewport, geography.counties, { stroke: mapColors.minorLine });
+  if (isDetailed)
+    drawOutlines(context, viewport, geography.counties, { stroke: applyOpacity(mapColors.border, 0.6) });
   drawOutlines(context, viewport, geography.states, { stroke: mapColors.border });
   drawCityLabels(context, viewport, cities, camera.zoom);
 }

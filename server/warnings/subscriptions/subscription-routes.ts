@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { isInUnitedStates } from '@/domain/geo/united-states';
 import { subscriptionSchema } from '@/domain/warnings/subscription';
-import { ApiError, parseRequestInput } from '@/server/api-error';
+import { ApiError, parseRequestInput, throwDatabaseError } from '@/server/api-error';
 
 import {
   sendTestNotification,
@@ -71,8 +71,4 @@ export function registerSubscriptionRoutes(
         });
     }
   });
-}
-
-function throwDatabaseError(error: unknown): never {
-  throw new ApiError(503, 'database-unavailable', 'The database is unavailable', { cause: error });
 }
