@@ -1,7 +1,15 @@
+import pLimit from 'p-limit';
+import { z } from 'zod';
+
 import type { StrikeFeed, StrikeHistory } from '@/client/strikes/strike-sources';
-import { feedMessageSchema, strikeHistorySchema } from '@/domain/strikes/feed-messages';
+import { feedMessageSchema, strikeRecordsSchema } from '@/domain/strikes/feed-messages';
+import { createStrike, type Strike } from '@/domain/strikes/strike';
 
 import { requestBackend } from './backend-request';
+
+const CHUNK_SIZE = 700;
+/** The elements are validated one chunk at a time. */
+const historyResponseSchema = z.object({ strikes: z.custom<unknown[]>(Array.isArray) });
 
 export function createBackendStrikeFeed(backendUrl: string): StrikeFeed {
   const feedUrl = `${backendUrl.replace(/^http/, 'ws')}/feed`;
@@ -26,10 +34,22 @@ export function createBackendStrikeFeed(backendUrl: string): StrikeFeed {
 }
 
 export function createBackendStrikeHistory(backendUrl: string): StrikeHistory {
+  // Without the queue, every concurrent request would process a chunk in the same frame.
+  const runSerially = pLimit(1);
+
+  async function deliverChunks(items: unknown[], onChunk: (strikes: Strike[]) => void): Promise<void> {
+    for (let index = 0; index < items.length; index += CHUNK_SIZE) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      const records = strikeRecordsSchema.parse(items.slice(index, index + CHUNK_SIZE));
+      onChunk(records.map((record) => createStrike(record)));
+    }
+  }
+
   return {
-    fetchInterval: async (startMs) => {
+    loadInterval: async (startMs, onChunk) => {
       const response = await requestBackend(`${backendUrl}/strikes/${startMs}`);
-      return strikeHistorySchema.parse(await response.json()).strikes;
+      const { strikes } = historyResponseSchema.parse(await response.json());
+      await runSerially(deliverChunks, strikes, onChunk);
     },
   };
 }

@@ -1,7 +1,7 @@
 import { MAX_STRIKE_AGE_MS } from '@/domain/strikes/strike';
 import { MINUTE_MS } from '@/domain/time';
 
-import { listIntervalStartsMs, loadInterval } from './strike-history';
+import { listIntervalStartsMs } from './strike-history';
 import type { StrikeHistory } from './strike-sources';
 import type { StrikeStore } from './strike-store';
 
@@ -22,9 +22,9 @@ export function createHistoryBackfill(history: StrikeHistory, strikeStore: Strik
   async function loadQueuedInterval(startMs: number): Promise<void> {
     queuedStartsMs.delete(startMs);
     activeRequestCount += 1;
-    await loadInterval(history, startMs, strikeStore.getState().addStrikes).catch(() =>
-      queuedStartsMs.add(startMs),
-    );
+    await history
+      .loadInterval(startMs, strikeStore.getState().addStrikes)
+      .catch(() => queuedStartsMs.add(startMs));
     activeRequestCount -= 1;
     if (activeRequestCount > 0) return;
     strikeStore.getState().sampleScene();

@@ -1,34 +1,15 @@
 import { HISTORY_INTERVAL_MS } from '@/domain/strikes/feed-messages';
-import { createStrike, MAX_STRIKE_AGE_MS, type Strike } from '@/domain/strikes/strike';
+import { MAX_STRIKE_AGE_MS, type Strike } from '@/domain/strikes/strike';
 import { mergeStrikes, type StrikeList } from '@/domain/strikes/strike-list';
 import { floorToInterval } from '@/domain/time';
 
 import type { StrikeHistory } from './strike-sources';
-
-/** Strikes processed in one step, so that a step fits in one frame. */
-const CHUNK_SIZE = 1500;
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /** The start times of the intervals that cover `fromMs` to `toMs`, newest first. */
 export function listIntervalStartsMs(fromMs: number, toMs: number): number[] {
   const newestStartMs = floorToInterval(toMs, HISTORY_INTERVAL_MS);
   const length = (newestStartMs - floorToInterval(fromMs, HISTORY_INTERVAL_MS)) / HISTORY_INTERVAL_MS + 1;
   return Array.from({ length }, (_, index) => newestStartMs - index * HISTORY_INTERVAL_MS);
-}
-
-export async function loadInterval(
-  history: StrikeHistory,
-  startMs: number,
-  onChunk: (strikes: Strike[]) => void,
-): Promise<void> {
-  const records = await history.fetchInterval(startMs);
-  for (let index = 0; index < records.length; index += CHUNK_SIZE) {
-    await yieldToEventLoop();
-    onChunk(records.slice(index, index + CHUNK_SIZE).map((record) => createStrike(record)));
-  }
 }
 
 /** The strikes that the map showed at `timeMs`. */
@@ -38,6 +19,6 @@ export async function loadStrikesAtTime(history: StrikeHistory, timeMs: number):
     strikes = mergeStrikes(strikes, chunk);
   };
   const startsMs = listIntervalStartsMs(timeMs - MAX_STRIKE_AGE_MS, timeMs);
-  await Promise.all(startsMs.map((startMs) => loadInterval(history, startMs, addChunk)));
+  await Promise.all(startsMs.map((startMs) => history.loadInterval(startMs, addChunk)));
   return strikes;
 }

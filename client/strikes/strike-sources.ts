@@ -1,4 +1,5 @@
-import type { FeedMessage, StrikeRecord } from '@/domain/strikes/feed-messages';
+import type { FeedMessage } from '@/domain/strikes/feed-messages';
+import type { Strike } from '@/domain/strikes/strike';
 
 export interface FeedHandlers {
   onMessage: (message: FeedMessage) => void;
@@ -15,6 +16,9 @@ export interface StrikeFeed {
 }
 
 export interface StrikeHistory {
-  /** The worldwide strikes of the HISTORY_INTERVAL_MS from `startMs`, a multiple of that interval. */
-  fetchInterval: (startMs: number) => Promise<StrikeRecord[]>;
+  /**
+   * Delivers the worldwide strikes of the HISTORY_INTERVAL_MS from `startMs`, a multiple of that interval,
+   * in chunks that are small enough to store within one frame.
+   */
+  loadInterval: (startMs: number, onChunk: (strikes: Strike[]) => void) => Promise<void>;
 }

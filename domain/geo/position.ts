@@ -54,6 +54,16 @@ export function computeDestination(from: Position, distanceKm: number, bearingDe
   };
 }
 
+/** Encloses every position within `radiusKm`. Near the antimeridian, `west` or `east` lies beyond ±180. */
+export function computeBoundingBox(
+  { lat, lon }: Position,
+  radiusKm: number,
+): Record<'south' | 'north' | 'west' | 'east', number> {
+  const latSpan = radiusKm / KM_PER_LATITUDE_DEGREE;
+  const lonSpan = latSpan / Math.cos(Math.min(Math.abs(lat) + latSpan, 90) * RADIANS_PER_DEGREE);
+  return { south: lat - latSpan, north: lat + latSpan, west: lon - lonSpan, east: lon + lonSpan };
+}
+
 /** Rounds to a grid. `stepDeg` must divide one degree, so that the result has no floating-point noise. */
 export function roundPosition(position: Position, stepDeg: number): Position {
   const stepsPerDegree = Math.round(1 / stepDeg);

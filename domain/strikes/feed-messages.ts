@@ -13,10 +13,10 @@ const strikeRecordSchema = z.object({
   lon: longitudeSchema,
 });
 
-export const strikeHistorySchema = z.object({ strikes: z.array(strikeRecordSchema) });
+export const strikeRecordsSchema = z.array(strikeRecordSchema);
 
 export const feedMessageSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('strikes'), strikes: z.array(strikeRecordSchema) }),
+  z.object({ type: z.literal('strikes'), strikes: strikeRecordsSchema }),
   z.object({ type: z.literal('status'), serverTimeMs: z.number(), upstreamStatus: z.enum(['live', 'down']) }),
 ]);
 

@@ -1,4 +1,4 @@
-import { KM_PER_LATITUDE_DEGREE, type Position } from '@/domain/geo/position';
+import { computeBoundingBox, type Position } from '@/domain/geo/position';
 
 import { locateStrike, type RelativeStrike, type Strike } from './strike';
 
@@ -28,10 +28,15 @@ export function selectStrikesBetween(strikes: StrikeList, startMs: number, endMs
 
 /** Oldest first. */
 export function findStrikesNear(strikes: StrikeList, observer: Position, radiusKm: number): RelativeStrike[] {
-  // The latitude test rejects most of the world's strikes without trigonometry.
-  const radiusDeg = radiusKm / KM_PER_LATITUDE_DEGREE;
+  // A bounding box rejects most strikes without trigonometry.
+  const { south, north, west, east } = computeBoundingBox(observer, radiusKm);
   return strikes
-    .filter((strike) => Math.abs(strike.lat - observer.lat) <= radiusDeg)
+    .filter(
+      ({ lat, lon }) =>
+        lat >= south &&
+        lat <= north &&
+        ((lon >= west && lon <= east) || lon >= west + 360 || lon <= east - 360),
+    )
     .map((strike) => locateStrike(strike, observer))
     .filter(({ distanceKm }) => distanceKm <= radiusKm);
 }

@@ -2,7 +2,7 @@ import type { ScreenPoint, Viewport } from '@/domain/geo/camera';
 import { MINUTE_MS } from '@/domain/time';
 
 import { selectStrikesByAge, type Scene } from './scene';
-import { MAX_STRIKE_AGE_MS } from './strike';
+import { MAX_STRIKE_AGE_MS, type Strike } from './strike';
 import type { StrikeList } from './strike-list';
 
 /** The strikes of one minute, which are drawn in one size and colour. */
@@ -14,38 +14,48 @@ export interface TrailBand {
 /** Dots within one cell would cover each other, so each cell keeps one. */
 const CELL_SIZE_DP = 2;
 
-/** The returned function projects strikes, and omits those outside the view or in an occupied cell. */
-function createThinningProjector(viewport: Viewport): (strikes: StrikeList) => ScreenPoint[] {
-  const { width, height, worldSize } = viewport;
-  const west = viewport.centerMercatorX - width / worldSize / 2;
-  const north = viewport.centerMercatorY - height / worldSize / 2;
-  const columnCount = Math.ceil(width / CELL_SIZE_DP);
-  const occupiedCells = new Uint8Array(columnCount * Math.ceil(height / CELL_SIZE_DP));
+function countCells(lengthDp: number): number {
+  return Math.ceil(lengthDp / CELL_SIZE_DP);
+}
 
-  return (strikes) => {
-    const points: ScreenPoint[] = [];
-    // The loop runs for every strike on Earth on an engine without a JIT compiler, so it calls no function.
-    for (const { mercatorX, mercatorY } of strikes) {
-      const y = (mercatorY - north) * worldSize;
-      if (y < 0 || y >= height) continue;
-      const x = ((mercatorX - west + 1) % 1) * worldSize;
-      if (x >= width) continue;
-      const cellIndex = ((y / CELL_SIZE_DP) | 0) * columnCount + ((x / CELL_SIZE_DP) | 0);
-      if (occupiedCells[cellIndex]) continue;
-      occupiedCells[cellIndex] = 1;
-      points.push({ x, y });
-    }
-    return points;
-  };
+/** Omits the strikes that are outside the view or in an occupied cell, and marks the cells of the others. */
+function projectStrikes(strikes: StrikeList, viewport: Viewport, occupiedCells: Uint8Array): ScreenPoint[] {
+  const cellsPerWorld = viewport.worldSize / CELL_SIZE_DP;
+  const columnCount = countCells(viewport.width);
+  const rowCount = countCells(viewport.height);
+  const west = viewport.centerMercatorX - viewport.width / viewport.worldSize / 2;
+  const north = viewport.centerMercatorY - viewport.height / viewport.worldSize / 2;
+  const points: ScreenPoint[] = [];
+
+  // This runs for every strike on Earth on an engine without a JIT compiler, so it uses no iterator or helper.
+  for (let index = 0; index < strikes.length; index++) {
+    const strike = strikes[index] as Strike;
+    const row = (strike.mercatorY - north) * cellsPerWorld;
+    if (row < 0 || row >= rowCount) continue;
+    let column = (strike.mercatorX - west) * cellsPerWorld;
+    // The view can extend across the antimeridian.
+    if (column < 0) column += cellsPerWorld;
+    else if (column >= cellsPerWorld) column -= cellsPerWorld;
+    if (column >= columnCount) continue;
+    const cellIndex = (row | 0) * columnCount + (column | 0);
+    if (occupiedCells[cellIndex]) continue;
+    occupiedCells[cellIndex] = 1;
+    points.push({ x: column * CELL_SIZE_DP, y: row * CELL_SIZE_DP });
+  }
+  return points;
 }
 
 /** The non-empty bands in drawing order, oldest first. */
 export function buildTrail(scene: Scene, viewport: Viewport): TrailBand[] {
-  const projectStrikes = createThinningProjector(viewport);
+  const occupiedCells = new Uint8Array(countCells(viewport.width) * countCells(viewport.height));
   const bands: TrailBand[] = [];
   // The newest band is projected first, so that it wins a contested cell.
   for (let ageMs = 0; ageMs < MAX_STRIKE_AGE_MS; ageMs += MINUTE_MS) {
-    const points = projectStrikes(selectStrikesByAge(scene, ageMs, ageMs + MINUTE_MS));
+    const points = projectStrikes(
+      selectStrikesByAge(scene, ageMs, ageMs + MINUTE_MS),
+      viewport,
+      occupiedCells,
+    );
     if (points.length > 0) bands.unshift({ meanAgeMs: ageMs + MINUTE_MS / 2, points });
   }
   return bands;
