@@ -1,5 +1,8 @@
+import { SCENARIO_CITY } from '@/dev/scenario-names';
 import type { Position } from '@/domain/geo/position';
 import type { Settings } from '@/domain/settings';
+
+export const HOME = { lat: SCENARIO_CITY.lat, lon: SCENARIO_CITY.lon, label: 'Oklahoma City, Oklahoma' };
 
 interface StoredData {
   home: (Position & { label: string }) | null;

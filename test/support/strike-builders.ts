@@ -1,5 +1,5 @@
 import { computeDestination } from '@/domain/geo/position';
-import { createStrike } from '@/domain/strikes/strike';
+import { createStrike, type Strike } from '@/domain/strikes/strike';
 
 import { TEST_TIME_MS } from './fake-clock';
 
@@ -13,4 +13,20 @@ export function buildStrikeRecord({ timeMs = TEST_TIME_MS, lat = JACKSON.lat, lo
 export function buildStrike({ ageMs = 0, distanceKm = 0, bearingDeg = 0, origin = JACKSON } = {}) {
   const position = computeDestination(origin, distanceKm, bearingDeg);
   return createStrike(buildStrikeRecord({ timeMs: TEST_TIME_MS - ageMs, ...position }));
+}
+
+/** A scene at TEST_TIME_MS. `strikes` can be in any order. */
+export function buildScene(strikes: Strike[], nowMs = TEST_TIME_MS) {
+  return { strikes: [...strikes].sort((first, second) => first.timeMs - second.timeMs), nowMs };
+}
+
+/** `count` strikes at one position, each `intervalMs` older than the previous one. */
+export function buildStrikes(
+  count: number,
+  options: Parameters<typeof buildStrike>[0] = {},
+  intervalMs = 10,
+) {
+  return Array.from({ length: count }, (_, index) =>
+    buildStrike({ ...options, ageMs: (options.ageMs ?? 0) + index * intervalMs }),
+  );
 }

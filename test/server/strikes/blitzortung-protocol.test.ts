@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { encodeStrikeFrame } from '@/dev/backend/fake-blitzortung';
-import { strikeHistorySchema } from '@/domain/strikes/feed-messages';
+import { strikeRecordsSchema } from '@/domain/strikes/feed-messages';
 import { parseFrame } from '@/server/strikes/blitzortung-protocol';
 
 const STRIKE = { timeNs: '1780336800123456789', lat: 35.4676, lon: -97.5164 };
@@ -52,7 +52,7 @@ test('a frame with one corrupt code is invalid or gives a strike that the app ac
   const frame = encodeStrikeFrame(STRIKE);
   const property = fc.property(fc.nat(frame.length - 1), fc.nat(400), (index, code) => {
     const { type, strike } = parseFrame([...frame].with(index, String.fromCodePoint(code)).join(''));
-    expect(strikeHistorySchema.safeParse({ strikes: [strike] }).success).toBe(type === 'strike');
+    expect(strikeRecordsSchema.safeParse([strike]).success).toBe(type === 'strike');
   });
   fc.assert(property, { seed: 1, numRuns: 1000 });
 });

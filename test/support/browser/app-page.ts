@@ -1,13 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { PhoneOutcomes } from '@/dev/fakes/phone-outcomes';
-import { SCENARIO_CITY } from '@/dev/scenario-names';
 import { createViewport, projectPosition, type Camera } from '@/domain/geo/camera';
 import type { Position } from '@/domain/geo/position';
 import { createDefaultSettings, type Settings } from '@/domain/settings';
-import { buildStoredItems } from '@/test/support/stored-items';
-
-export const HOME = { lat: SCENARIO_CITY.lat, lon: SCENARIO_CITY.lon, label: 'Oklahoma City, Oklahoma' };
+import { buildStoredItems, HOME } from '@/test/support/stored-items';
 
 interface LaunchOptions {
   path?: string;

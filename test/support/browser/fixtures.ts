@@ -8,8 +8,27 @@ import type { ScenarioName } from '@/dev/scenario-names';
 import { AppPage } from './app-page';
 import { BUNDLE_DIRECTORY } from './global-setup';
 
+const FRAME_INTERVAL_MS = 70;
 /** Chromium's own reports of failed requests and of software rendering. */
 const BROWSER_MESSAGE_PATTERN = /Failed to load resource|WebSocket connection|GPU stall|software WebGL/;
+
+/** Runs in the page. Without a GPU, drawing the map at full rate would occupy every core. */
+function limitFrameRate(frameIntervalMs: number) {
+  const pendingCallbacks = new Map<number, FrameRequestCallback>();
+  let lastRequestId = 0;
+  window.requestAnimationFrame = (callback) => {
+    lastRequestId += 1;
+    pendingCallbacks.set(lastRequestId, callback);
+    return lastRequestId;
+  };
+  window.cancelAnimationFrame = (requestId) => pendingCallbacks.delete(requestId);
+  setInterval(() => {
+    const frameTimeMs = performance.now();
+    for (const [requestId, callback] of [...pendingCallbacks]) {
+      if (pendingCallbacks.delete(requestId)) callback(frameTimeMs);
+    }
+  }, frameIntervalMs);
+}
 
 interface Fixtures {
   scenarioName: ScenarioName;
@@ -37,7 +56,8 @@ export const test = base.extend<Fixtures>({
     await provide(preview);
     await preview.close();
   },
-  app: async ({ page, preview }, provide) => {
+  app: async ({ page, preview, deviceScaleFactor }, provide) => {
+    await page.addInitScript(limitFrameRate, FRAME_INTERVAL_MS * (deviceScaleFactor ?? 1) ** 2);
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
     page.on('console', (message) => {
