@@ -1,7 +1,8 @@
 const iosPreset = require('jest-expo/ios/jest-preset');
 
 const [presetIgnorePattern, ...otherIgnorePatterns] = iosPreset.transformIgnorePatterns;
-const UNTRANSPILED_PACKAGES = '@shopify/react-native-skia|@rapideditor/country-coder|gifted-charts-core';
+const UNTRANSPILED_PACKAGES =
+  '@gorhom/bottom-sheet|@shopify/react-native-skia|@rapideditor/country-coder|gifted-charts-core';
 
 function createProject(platform) {
   return {
@@ -9,14 +10,17 @@ function createProject(platform) {
     displayName: platform,
     roots: ['<rootDir>/test'],
     testMatch: ['**/*.test.tsx', '**/*.native.test.ts'],
-    testEnvironment: '<rootDir>/test/support/jest/skia-environment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
-    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
+    setupFiles: [
+      '<rootDir>/test/support/jest/load-canvaskit.js',
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/react-native-skia/jestSetup.js',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/support/jest/setup.ts'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
-      // expo-router/testing-library forces Reanimated's mock, with which the bottom sheet cannot render.
-      '^react-native-reanimated/mock$': 'react-native-reanimated',
+      // The source, as in Metro. The worklets of its CommonJS build capture whole modules.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       // The package's React Native build is .mjs, which the preset does not transform.
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
