@@ -60,7 +60,9 @@ export function DevPanel({ phone, stores }: { phone: FakePhone; stores: Stores }
       />
       <button
         onClick={() =>
-          void phone.services.backgroundLocation.movePhone(computeDestination(home, PHONE_MOVE_KM, BEARING_DEG))
+          void phone.services.backgroundLocation.movePhone(
+            computeDestination(home, PHONE_MOVE_KM, BEARING_DEG),
+          )
         }
       >
         Move the phone away from home

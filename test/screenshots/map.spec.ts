@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { computeDestination } from '@/domain/geo/position';
-import { HOME } from '@/test/support/browser/app-page';
 import { test } from '@/test/support/browser/screenshot-fixtures';
+import { HOME } from '@/test/support/stored-items';
 
 for (const scenarioName of ['storm', 'approach', 'quiet', 'quiet-with-older-strike', 'data-gap'] as const) {
   test.describe(() => {

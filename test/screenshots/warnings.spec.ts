@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { HOME } from '@/test/support/browser/app-page';
 import { test } from '@/test/support/browser/screenshot-fixtures';
+import { HOME } from '@/test/support/stored-items';
 
 test('turning on and off', async ({ app, preview, saveScreenshot }) => {
   const warningsSwitch = app.getRole('switch', 'Storm and tornado warnings');
