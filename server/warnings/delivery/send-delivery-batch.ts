@@ -41,7 +41,6 @@ export async function sendDeliveryBatch(dependencies: DeliveryDependencies): Pro
   });
 
   logFailures(logger, attempts);
-  // Inside the transaction this could deadlock with a DELETE that is waiting for a claimed row.
   for (const { pushToken, outcome } of attempts) {
     if (outcome.status === 'unregistered') {
       await deleteUnregisteredSubscription(pool, pushToken, outcome.unregisteredAtMs);
@@ -66,7 +65,9 @@ async function attemptDelivery(
 ): Promise<Attempt> {
   const outcome = await pushSender.sendPush(delivery.pushToken, delivery.message);
   const retryDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** delivery.attemptCount, MAX_RETRY_DELAY_MS);
-  const nextAttemptMs = outcome.status === 'transient-failure' ? clock.getNowMs() + retryDelayMs : null;
+  // The delivery to an unregistered token is deleted with its subscription, unless that has a new token.
+  const isRetryable = outcome.status === 'transient-failure' || outcome.status === 'unregistered';
+  const nextAttemptMs = isRetryable ? clock.getNowMs() + retryDelayMs : null;
   return { ...delivery, outcome, nextAttemptMs };
 }
 

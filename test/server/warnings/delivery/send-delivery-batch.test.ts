@@ -142,6 +142,18 @@ describe('an unregistered token', () => {
     expect(await database.selectRows('warning_subscriptions')).toHaveLength(1);
   });
 
+  test('that is rotated during the push does not lose the warning', async () => {
+    const suspendedPush = backend.suspendNextPush();
+    const delivery = backend.pollAndDeliver([tornado]);
+    const endPush = await suspendedPush;
+    await backend.putSubscription(subscriber.deviceId, buildSubscription({ pushToken: 'rotated-token' }));
+    endPush({ status: 'unregistered', unregisteredAtMs: TEST_TIME_MS });
+    await delivery;
+    backend.clock.advanceTime(2000);
+    await backend.pollAndDeliver([tornado]);
+    expect(backend.sentPushes).toMatchObject([{ pushToken: 'rotated-token' }]);
+  });
+
   test('does not prevent the device from subscribing with a new token', async () => {
     backend.sendPush.mockResolvedValue({ status: 'unregistered', unregisteredAtMs: TEST_TIME_MS });
     await backend.pollAndDeliver([tornado]);
