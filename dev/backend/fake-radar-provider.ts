@@ -25,6 +25,7 @@ export function createFakeRadarProvider({ clock, getStormPositions }: FakeRadarO
   const buildFrame = (timeMs: number): ListedRadarFrame => ({
     frameId: String(timeMs),
     timeMs,
+    requiresDownload: () => false,
     fetchTile: async (tile) => renderFakeRadarTile(tile, getStormPositions()),
   });
 

@@ -7,6 +7,8 @@ import type { RainForecast } from '@/domain/weather/rain';
 export interface ListedRadarFrame {
   frameId: string;
   timeMs: number;
+  /** Whether `fetchTile` would use the provider's rate limit. */
+  requiresDownload: (tile: TileIndex) => boolean;
   /** Resolves to a PNG made by encodeIntensityTile. */
   fetchTile: (tile: TileIndex) => Promise<Buffer>;
 }

@@ -1,19 +1,22 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
-import { SECOND_MS, type Clock } from '@/domain/time';
+import { MINUTE_MS, SECOND_MS, type Clock } from '@/domain/time';
 import {
   isRadarFrameStale,
   RADAR_MAX_FRAME_AGE_MS,
   RADAR_MAX_ZOOM,
   type RadarFrame,
 } from '@/domain/weather/radar';
+import { createAddressLimit } from '@/server/address-limit';
 import { ApiError, parseRequestInput } from '@/server/api-error';
 
 import { ProviderNotConfiguredError, throwProviderFailure } from './provider-errors';
 import type { RadarProvider } from './providers';
 
 const TILE_CACHE_CONTROL = `public, max-age=${RADAR_MAX_FRAME_AGE_MS / SECOND_MS}, immutable`;
+/** Leaves part of the provider's rate limit to other users. */
+const MAX_UNCACHED_TILES_PER_ADDRESS_PER_MINUTE = 60;
 
 const indexSchema = z.string().regex(/^\d+$/, 'must be a non-negative integer').transform(Number);
 const tileParamsSchema = z
@@ -31,6 +34,12 @@ export function registerRadarRoutes(
   provider: RadarProvider | null,
   clock: Clock,
 ): void {
+  const enforceDownloadLimit = createAddressLimit(
+    server,
+    MAX_UNCACHED_TILES_PER_ADDRESS_PER_MINUTE,
+    MINUTE_MS,
+  );
+
   server.get('/radar', async (): Promise<RadarFrame> => {
     if (!provider) throw new ProviderNotConfiguredError('radar');
     const frames = await provider.fetchFrames().catch(throwProviderFailure);
@@ -52,6 +61,7 @@ export function registerRadarRoutes(
     const frames = await provider.fetchFrames().catch(throwProviderFailure);
     const frame = frames.find((listedFrame) => listedFrame.frameId === frameId);
     if (!frame) throw new ApiError(404, 'not-found', 'frameId: is not a listed radar frame');
+    if (frame.requiresDownload(tile)) await enforceDownloadLimit(request, reply);
     const png = await frame.fetchTile(tile).catch(throwProviderFailure);
     return reply.type('image/png').header('Cache-Control', TILE_CACHE_CONTROL).send(png);
   });

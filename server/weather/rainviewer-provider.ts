@@ -57,6 +57,7 @@ export function createRainViewerProvider({ indexUrl, clock }: RainViewerOptions)
       frameId: posix.basename(path),
       timeMs: time * SECOND_MS,
       // LibreWXR's host ends in a path prefix, which URL resolution would drop.
+      requiresDownload: (tile) => !tilesByUrl.has(buildTileUrl(host + path, tile)),
       fetchTile: (tile) => tilesByUrl.forceFetch(buildTileUrl(host + path, tile)),
     }));
   }

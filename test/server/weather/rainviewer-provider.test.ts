@@ -21,8 +21,12 @@ async function startRadar() {
   );
   const radarProvider = createRainViewerProvider({ indexUrl: `${upstream.url}/index.json`, clock });
   const { server } = await createWeatherServer({ clock, radarProvider });
-  const requestDistinctTiles = (tileCount) =>
-    Promise.all(Array.from({ length: tileCount }, (_, x) => server.inject(`/radar/newest2/7/${x}/0.png`)));
+  const requestDistinctTiles = (tileCount, getAddress = (x) => `192.0.2.${x}`) =>
+    Promise.all(
+      Array.from({ length: tileCount }, (_, x) =>
+        server.inject({ url: `/radar/newest2/7/${x}/0.png`, remoteAddress: getAddress(x) }),
+      ),
+    );
   return { server, clock, handlers, requests: upstream.requests, requestDistinctTiles };
 }
 
@@ -177,5 +181,19 @@ describe('rate limit', () => {
     await server.inject(TILE_PATH);
     await requestDistinctTiles(10);
     expect(requests.filter(({ url }) => url.endsWith('.png'))).toHaveLength(1);
+  });
+});
+
+describe('after one address has requested 120 distinct tiles', () => {
+  const ADDRESS = '192.0.2.1';
+
+  test.each([
+    ['its new tile', 429, { url: TILE_PATH, remoteAddress: ADDRESS }],
+    ['its cached tile', 200, { url: '/radar/newest2/7/0/0.png', remoteAddress: ADDRESS }],
+    ["another address's new tile", 200, { url: TILE_PATH, remoteAddress: '192.0.2.2' }],
+  ])('%s answers %i', async (_name, expectedStatus, request) => {
+    const { server, requestDistinctTiles } = await startRadar();
+    await requestDistinctTiles(120, () => ADDRESS);
+    expect((await server.inject(request)).statusCode).toBe(expectedStatus);
   });
 });

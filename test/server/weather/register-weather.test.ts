@@ -1,9 +1,9 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { createFakeRadarProvider } from '@/dev/backend/fake-radar-provider';
 import { createFakeRainProvider } from '@/dev/backend/fake-rain-provider';
 import { createFakeWindProvider } from '@/dev/backend/fake-wind-provider';
-import { MINUTE_MS } from '@/domain/time';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { createFakeClock, TEST_TIME_MS } from '@/test/support/fake-clock';
 import { createWeatherServer } from '@/test/support/weather-server';
 
@@ -86,6 +86,18 @@ describe('wind', () => {
 });
 
 describe('rain', () => {
+  test.each([
+    [99, 200],
+    [100, 429],
+  ])('after %i requests in a day, an address receives %i', async (requestCount, expectedStatus) => {
+    const { postRain } = await createWeatherServer({ rainProvider: createFakeRainProvider({ clock }) });
+    vi.setSystemTime(TEST_TIME_MS);
+    onTestFinished(() => vi.useRealTimers());
+    await Promise.all(Array.from({ length: requestCount }, () => postRain()));
+    vi.setSystemTime(TEST_TIME_MS + 23 * HOUR_MS);
+    expect((await postRain()).statusCode).toBe(expectedStatus);
+  });
+
   test.each([
     [{ latRounded: 35.4676, lonRounded: -97.5 }, 'latRounded'],
     [{ latRounded: 35.45, lonRounded: -97.52 }, 'lonRounded'],
