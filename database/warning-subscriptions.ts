@@ -1,4 +1,4 @@
-import type { PoolClient } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 
 import type { Subscription } from '@/domain/warnings/subscription';
 
@@ -51,13 +51,16 @@ export async function deleteReplacedSubscription(
   ]);
 }
 
-/** Keeps a subscription that was saved after `unregisteredAtMs`, because its device has registered again. */
+/**
+ * Keeps a subscription that was saved after `unregisteredAtMs`, because its device has registered again.
+ * It takes the pool, because inside the transaction of a push it could deadlock with another deletion.
+ */
 export async function deleteUnregisteredSubscription(
-  database: Queryable,
+  pool: Pool,
   pushToken: string,
   unregisteredAtMs: number,
 ): Promise<void> {
-  await database.query('DELETE FROM warning_subscriptions WHERE push_token = $1 AND updated_at <= $2', [
+  await pool.query('DELETE FROM warning_subscriptions WHERE push_token = $1 AND updated_at <= $2', [
     pushToken,
     new Date(unregisteredAtMs),
   ]);

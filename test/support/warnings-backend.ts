@@ -73,8 +73,8 @@ export async function createWarningsBackend({ pool }: DevDatabase) {
     sendBatch,
     deleteSubscription: (deviceId: string) =>
       server.inject({ method: 'DELETE', url: `/subscriptions/${deviceId}` }),
-    requestTestNotification: (deviceId: string) =>
-      server.inject({ method: 'POST', url: `/subscriptions/${deviceId}/test-notification` }),
+    requestTestNotification: (deviceId: string, { remoteAddress = '127.0.0.1' } = {}) =>
+      server.inject({ method: 'POST', url: `/subscriptions/${deviceId}/test-notification`, remoteAddress }),
     getWarningList: async () => (await server.inject('/warnings')).json(),
     addSubscriber: async (fields = {}) => {
       const deviceId = randomUUID();

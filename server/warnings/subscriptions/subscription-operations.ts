@@ -21,7 +21,8 @@ export interface SubscriptionDependencies {
   pushSenders: PushSenders;
 }
 
-type TestOutcome = PushOutcome | { status: 'not-subscribed' } | { status: 'not-configured' };
+type TestOutcome =
+  (PushOutcome & { pushToken: string }) | { status: 'not-subscribed' } | { status: 'not-configured' };
 
 export function subscribeDevice(
   { pool, clock }: SubscriptionDependencies,
@@ -56,20 +57,20 @@ export function unsubscribeDevice(
 }
 
 /** Holds the subscription's lock while sending, so that unsubscribeDevice waits for this push too. */
-export function sendTestNotification(
+export async function sendTestNotification(
   { pool, clock, pushSenders }: SubscriptionDependencies,
   deviceId: string,
 ): Promise<TestOutcome> {
-  return runInTransaction(pool, async (transaction) => {
+  const outcome = await runInTransaction<TestOutcome>(pool, async (transaction) => {
     const recipient = await lockPushRecipient(transaction, deviceId);
     if (!recipient) return { status: 'not-subscribed' };
     const pushSender = pushSenders[recipient.platform];
     if (!pushSender) return { status: 'not-configured' };
-
-    const outcome = await pushSender.sendPush(recipient.pushToken, buildTestMessage(clock.getNowMs()));
-    if (outcome.status === 'unregistered') {
-      await deleteUnregisteredSubscription(transaction, recipient.pushToken, outcome.unregisteredAtMs);
-    }
-    return outcome;
+    const { pushToken } = recipient;
+    return { ...(await pushSender.sendPush(pushToken, buildTestMessage(clock.getNowMs()))), pushToken };
   });
+  if (outcome.status === 'unregistered') {
+    await deleteUnregisteredSubscription(pool, outcome.pushToken, outcome.unregisteredAtMs);
+  }
+  return outcome;
 }

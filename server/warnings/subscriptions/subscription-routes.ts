@@ -1,8 +1,11 @@
 import type { FastifyInstance } from 'fastify';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 
 import { isInUnitedStates } from '@/domain/geo/united-states';
+import { MINUTE_MS } from '@/domain/time';
 import { subscriptionSchema } from '@/domain/warnings/subscription';
+import { createAddressLimit } from '@/server/address-limit';
 import { ApiError, parseRequestInput, throwDatabaseError } from '@/server/api-error';
 
 import {
@@ -12,6 +15,10 @@ import {
   type SubscriptionDependencies,
 } from './subscription-operations';
 
+const MAX_TEST_PUSHES_PER_ADDRESS_PER_MINUTE = 5;
+/** Each holds a database connection until its provider answers, and warnings need the other connections. */
+const MAX_CONCURRENT_TEST_PUSHES = 4;
+
 // Locks and hashes use the id as text, so both letter cases of a UUID must give the same string.
 const parametersSchema = z.object({ deviceId: z.uuid().toLowerCase() });
 
@@ -19,6 +26,9 @@ export function registerSubscriptionRoutes(
   server: FastifyInstance,
   dependencies: SubscriptionDependencies & { hasAlertSource: boolean },
 ): void {
+  const enforceTestPushLimit = createAddressLimit(server, MAX_TEST_PUSHES_PER_ADDRESS_PER_MINUTE, MINUTE_MS);
+  const enqueueTestPush = pLimit(MAX_CONCURRENT_TEST_PUSHES);
+
   server.put('/subscriptions/:deviceId', async (request, reply) => {
     const { deviceId } = parseRequestInput(parametersSchema, request.params);
     const subscription = parseRequestInput(subscriptionSchema, request.body);
@@ -55,7 +65,10 @@ export function registerSubscriptionRoutes(
 
   server.post('/subscriptions/:deviceId/test-notification', async (request, reply) => {
     const { deviceId } = parseRequestInput(parametersSchema, request.params);
-    const outcome = await sendTestNotification(dependencies, deviceId).catch(throwDatabaseError);
+    await enforceTestPushLimit(request, reply);
+    const outcome = await enqueueTestPush(sendTestNotification, dependencies, deviceId).catch(
+      throwDatabaseError,
+    );
     switch (outcome.status) {
       case 'sent':
         return reply.code(202).send();

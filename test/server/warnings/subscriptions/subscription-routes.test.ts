@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
 import { createPool } from '@/database/pool';
 import { saveSubscription } from '@/database/warning-subscriptions';
+import { buildAlertFeature } from '@/test/support/alert-builders';
 import { TEST_TIME_MS } from '@/test/support/fake-clock';
 import {
   buildSubscription,
@@ -121,6 +122,40 @@ describe('test notification', () => {
     backend.sendPush.mockResolvedValue({ status: 'unregistered', unregisteredAtMs: TEST_TIME_MS });
     expect((await backend.requestTestNotification(deviceId)).statusCode).toBe(404);
     expect(await selectSubscriptions()).toEqual([]);
+  });
+
+  test('answers 404 to two concurrent requests for an unregistered token', async () => {
+    const { deviceId } = await backend.addSubscriber();
+    const suspendedPushes = [backend.suspendNextPush(), backend.suspendNextPush()];
+    const responses = Promise.all(suspendedPushes.map(() => backend.requestTestNotification(deviceId)));
+    for (const endPush of await Promise.all(suspendedPushes)) {
+      endPush({ status: 'unregistered', unregisteredAtMs: TEST_TIME_MS });
+    }
+    expect((await responses).map(({ statusCode }) => statusCode)).toEqual([404, 404]);
+  });
+
+  test('answers 429 to the sixth request of an address in a minute', async () => {
+    const { deviceId } = await backend.addSubscriber();
+    const statusCodes = [];
+    while (statusCodes.length < 6)
+      statusCodes.push((await backend.requestTestNotification(deviceId)).statusCode);
+    expect(statusCodes).toEqual([202, 202, 202, 202, 202, 429]);
+  });
+
+  test('leaves database connections for a warning while 20 of them are in progress', async () => {
+    const { deviceId } = await backend.addSubscriber();
+    const pendingOutcome = new Promise((resolve) => onTestFinished(() => resolve({ status: 'sent' })));
+    backend.sendPush.mockImplementation(async (_pushToken, { data }) =>
+      data.type === 'test' ? pendingOutcome : { status: 'sent' },
+    );
+    void Promise.all(
+      Array.from({ length: 20 }, (_, index) =>
+        backend.requestTestNotification(deviceId, { remoteAddress: `192.0.2.${index}` }),
+      ),
+    );
+    await expect.poll(() => backend.sendPush).toHaveBeenCalled();
+    await backend.pollFeatures([buildAlertFeature()]);
+    expect(await backend.sendBatch()).toBe(1);
   });
 });
 
