@@ -33,6 +33,10 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Fast
     frameworkErrors: sendErrorResponse,
   });
   server.setErrorHandler(sendErrorResponse);
+  // Without this default, a proxy or the phone's HTTP cache could serve an old warning list.
+  server.addHook('onRequest', async (_request, reply) => {
+    reply.header('Cache-Control', 'no-store');
+  });
   await server.register(rateLimit, { max: options.rateLimitPerMinute, timeWindow: MINUTE_MS });
   await server.register(compress, { globalDecompression: false });
   await server.register(websocket, { options: { maxPayload: MAX_BODY_BYTES } });

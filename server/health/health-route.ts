@@ -18,7 +18,7 @@ export function registerHealthRoute(server: FastifyInstance, sources: HealthSour
     const alertPoll = sources.getAlertPollHealth();
     const isFailing =
       database.status === 'failing' || upstream.status === 'down' || alertPoll.status === 'failing';
-    reply.code(isFailing ? 503 : 200).header('Cache-Control', 'no-store');
+    reply.code(isFailing ? 503 : 200);
     return { database, upstream, alertPoll };
   });
 }

@@ -11,8 +11,6 @@ const PAGE_HEADERS = {
   'content-security-policy':
     "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; " +
     "base-uri 'none'; form-action 'none'; frame-ancestors 'none'",
-  // The content depends on the link's age.
-  'cache-control': 'no-store',
   // The URL contains coordinates.
   'referrer-policy': 'no-referrer',
   'x-robots-tag': 'noindex',

@@ -80,6 +80,11 @@ describe('rate limit', () => {
   });
 });
 
+test('a response is not cacheable by default', async () => {
+  const { server } = await createServerWithRoute();
+  expect((await server.inject('/items/1')).headers['cache-control']).toBe('no-store');
+});
+
 test('a large JSON response is compressed', async () => {
   const { server } = await createServerWithRoute(() => ({ text: 'a'.repeat(5000) }));
   const response = await server.inject({ url: '/items/1', headers: { 'accept-encoding': 'gzip' } });
