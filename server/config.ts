@@ -16,7 +16,10 @@ function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<stri
 }
 
 const integerSchema = z.coerce.number().int();
-const httpUrlSchema = createUrlSchema(/^https?$/, 'https://host').transform((url) => url.replace(/\/$/, ''));
+const httpUrlSchema = createUrlSchema(/^https?$/, 'https://host')
+  // fetch rejects such a URL with an error that quotes it, including an API key and a user's location.
+  .refine((url) => !url.includes('@'), 'expected a URL without a user name or password')
+  .transform((url) => url.replace(/\/$/, ''));
 const addressRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: 'expected an IP address or a CIDR range',
 });

@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 
+import { parseJson } from '@/server/parse-json';
+
 import { ProviderLimitError } from './provider-errors';
 
 // A URL or a response body can contain an API key or a user's location, so no error here quotes either.
@@ -28,15 +30,5 @@ export async function fetchProviderJson<Output>(
   schema: z.ZodType<Output>,
   signal: AbortSignal,
 ): Promise<Output> {
-  const body = await fetchProviderBytes(url, { signal });
-  return schema.parse(parseJson(body));
-}
-
-function parseJson(body: Buffer): unknown {
-  try {
-    return JSON.parse(body.toString());
-  } catch {
-    // The message of the SyntaxError quotes the body.
-    throw new Error(`The provider's response of ${body.length} bytes is not JSON`);
-  }
+  return parseJson(await fetchProviderBytes(url, { signal }), schema, "The provider's response");
 }

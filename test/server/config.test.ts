@@ -40,6 +40,7 @@ test.each([
   [{ RATE_LIMIT_PER_MINUTE: '0' }, 'RATE_LIMIT_PER_MINUTE: '],
   [{ TRUST_PROXY: 'true' }, 'TRUST_PROXY: expected an IP address or a CIDR range'],
   [{ BLITZORTUNG_URLS: 'a.test' }, 'BLITZORTUNG_URLS: expected a URL such as wss://host'],
+  [{ GFS_BASE_URL: 'https://user:password@gfs.test' }, 'GFS_BASE_URL: expected a URL without a user name'],
   [{ IOS_APP_ID: 'app.afterflash' }, 'IOS_APP_ID: expected a team id and a bundle id'],
   [{ NWS_BASE_URL: 'https://nws.test' }, 'NWS_USER_AGENT is not set'],
   [{ APNS_TOPIC: 'app.afterflash' }, 'APNS_URL is not set; APNS_KEY_FILE is not set'],

@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import { JWT } from 'google-auth-library';
 import { z } from 'zod';
 
+import { parseJson } from '@/server/parse-json';
+
 import { PUSH_TIMEOUT_MS } from './push-sender';
 
 const MESSAGING_SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
@@ -20,7 +22,11 @@ export interface FcmCredentials {
 
 /** Reads the JSON key of a Google service account. google-auth-library caches and renews the access token. */
 export function readFcmCredentials(serviceAccountFile: string): FcmCredentials {
-  const account = serviceAccountSchema.parse(JSON.parse(readFileSync(serviceAccountFile, 'utf8')));
+  const account = parseJson(
+    readFileSync(serviceAccountFile),
+    serviceAccountSchema,
+    'FCM_SERVICE_ACCOUNT_FILE',
+  );
   const client = new JWT({
     email: account.client_email,
     key: account.private_key,

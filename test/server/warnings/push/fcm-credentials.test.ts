@@ -1,27 +1,27 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { readFcmCredentials } from '@/server/warnings/push/fcm-credentials';
+import { writeTemporaryFile } from '@/test/support/temporary-file';
 
 // No test calls getAccessToken, because google-auth-library would contact Google.
 const ACCOUNT = { project_id: 'storm', client_email: 'push@example.com', private_key: 'unused' };
 
-async function writeServiceAccountFile(account: object) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'afterflash-fcm-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const file = path.join(directory, 'service-account.json');
-  await writeFile(file, JSON.stringify(account));
-  return file;
-}
-
 test('the project id comes from the service account file', async () => {
-  expect(readFcmCredentials(await writeServiceAccountFile(ACCOUNT)).projectId).toBe('storm');
+  const file = await writeTemporaryFile('account.json', JSON.stringify(ACCOUNT));
+  expect(readFcmCredentials(file).projectId).toBe('storm');
 });
 
 test('the error for a file without a private key names the field', async () => {
-  const file = await writeServiceAccountFile({ ...ACCOUNT, private_key: undefined });
+  const file = await writeTemporaryFile(
+    'account.json',
+    JSON.stringify({ ...ACCOUNT, private_key: undefined }),
+  );
   expect(() => readFcmCredentials(file)).toThrow('private_key');
+});
+
+test('the error for malformed JSON names the variable and does not quote the file', async () => {
+  const file = await writeTemporaryFile('account.json', '{"private_key": secret}');
+  expect(() => readFcmCredentials(file)).toThrow(
+    new Error('FCM_SERVICE_ACCOUNT_FILE is not JSON (23 bytes)'),
+  );
 });
