@@ -8,6 +8,7 @@ import type { Clock } from '@/domain/time';
 import { createServer } from '@/server/create-server';
 
 import type { FakeProviders } from './fake-providers';
+import { formatLogLine } from './log-format';
 import { type ScriptPlayer, startScriptPlayer } from './script-player';
 import type { StrikeScript } from './strike-script';
 
@@ -43,7 +44,7 @@ export async function startScriptedServer(
     pushSenders: { ios: fakes.pushSender, android: fakes.pushSender },
     pool,
     clock,
-    logger: pino({ level: 'error' }, process.stderr),
+    logger: pino({ level: 'error' }, { write: (line) => console.error(formatLogLine(line)) }),
     trustProxy: false,
     rateLimitPerMinute: RATE_LIMIT_PER_MINUTE,
     pollIntervalMs: ALERT_POLL_INTERVAL_MS,
