@@ -12,6 +12,12 @@ export class ApiError extends Error {
   }
 }
 
+export class NotConfiguredError extends ApiError {
+  constructor(providerName: string) {
+    super(503, 'not-configured', `No ${providerName} provider is configured`);
+  }
+}
+
 /** Validates a request's parameters or body. Answers 400 with the name of each invalid field. */
 export function parseRequestInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const result = schema.safeParse(input);

@@ -7,11 +7,7 @@ import { registerStrikes, type StrikesOptions } from './strikes/register-strikes
 import { registerWarnings, type WarningsOptions } from './warnings/register-warnings';
 import { registerWeather, type WeatherOptions } from './weather/register-weather';
 
-export type ServerOptions = HttpServerOptions &
-  StrikesOptions &
-  WarningsOptions &
-  WeatherOptions &
-  ShareOptions;
+type ServerOptions = HttpServerOptions & StrikesOptions & WarningsOptions & WeatherOptions & ShareOptions;
 
 /** The outside services, for which an entry point passes real adapters or fakes. */
 export type Providers = Pick<

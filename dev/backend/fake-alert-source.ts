@@ -11,7 +11,7 @@ import { buildSampleAlert } from './sample-alert';
 const DEFAULT_DURATION_MS = 45 * MINUTE_MS;
 const MAX_TRACKING_NUMBER = 9999;
 
-export interface WarningRequest {
+interface WarningRequest {
   position: Position;
   event: WarningEvent;
   damageThreat?: DamageThreat;

@@ -1,7 +1,7 @@
 import type { RadarOutcome } from '@/dev/weather-outcomes';
 import type { Position } from '@/domain/geo/position';
 import { floorToInterval, MINUTE_MS, type Clock } from '@/domain/time';
-import { ProviderNotConfiguredError } from '@/server/weather/provider-errors';
+import { NotConfiguredError } from '@/server/api-error';
 import type { ListedRadarFrame, RadarProvider } from '@/server/weather/providers';
 
 import { renderFakeRadarTile } from './fake-radar-tile';
@@ -35,7 +35,7 @@ export function createFakeRadarProvider({ clock, getStormPositions }: FakeRadarO
       outcome = nextOutcome;
     },
     fetchFrames: async () => {
-      if (outcome === 'not-configured') throw new ProviderNotConfiguredError('radar');
+      if (outcome === 'not-configured') throw new NotConfiguredError('radar');
       if (outcome === 'failure') throw new Error('The outcome of the fake radar provider is "failure"');
       const ageMs = outcome === 'stale' ? STALE_FRAME_AGE_MS : 0;
       const newestTimeMs = floorToInterval(clock.getNowMs() - ageMs, FRAME_INTERVAL_MS);

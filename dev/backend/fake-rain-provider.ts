@@ -3,7 +3,8 @@ import { EventEmitter, once } from 'node:events';
 import type { RainOutcome } from '@/dev/weather-outcomes';
 import { floorToInterval, MINUTE_MS, type Clock } from '@/domain/time';
 import { RAIN_FORECAST_MINUTE_COUNT, type RainMinute } from '@/domain/weather/rain';
-import { ProviderLimitError, ProviderNotConfiguredError } from '@/server/weather/provider-errors';
+import { NotConfiguredError } from '@/server/api-error';
+import { ProviderLimitError } from '@/server/weather/provider-errors';
 import type { RainProvider } from '@/server/weather/providers';
 
 const MIN_REPORTED_MM_H = 0.1;
@@ -45,7 +46,7 @@ export function createFakeRainProvider({ clock }: { clock: Clock }): FakeRainPro
     },
     fetchRainForecast: async () => {
       while (outcome === 'pending') await once(outcomeEvents, 'change');
-      if (outcome === 'not-configured') throw new ProviderNotConfiguredError('rain');
+      if (outcome === 'not-configured') throw new NotConfiguredError('rain');
       if (outcome === 'limit-reached')
         throw new ProviderLimitError('The quota of the fake rain provider is used up');
       if (outcome === 'failure') throw new Error('The outcome of the fake rain provider is "failure"');

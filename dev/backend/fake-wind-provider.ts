@@ -1,7 +1,7 @@
 import type { WindOutcome } from '@/dev/weather-outcomes';
 import { RADIANS_PER_DEGREE, type Position } from '@/domain/geo/position';
 import { floorToInterval, HOUR_MS, type Clock } from '@/domain/time';
-import { ProviderNotConfiguredError } from '@/server/weather/provider-errors';
+import { NotConfiguredError } from '@/server/api-error';
 import type { WindProvider, WindVelocity } from '@/server/weather/providers';
 
 /** Clockwise from north. With the deviation, the air at Oklahoma City moves toward the north-east. */
@@ -24,7 +24,7 @@ export function createFakeWindProvider({ clock }: { clock: Clock }): FakeWindPro
       outcome = nextOutcome;
     },
     fetchWindField: async () => {
-      if (outcome === 'not-configured') throw new ProviderNotConfiguredError('wind');
+      if (outcome === 'not-configured') throw new NotConfiguredError('wind');
       if (outcome === 'failure') throw new Error('The outcome of the fake wind provider is "failure"');
       return { timeMs: floorToInterval(clock.getNowMs(), HOUR_MS), getVelocity: computeVelocity };
     },

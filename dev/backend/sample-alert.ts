@@ -29,7 +29,7 @@ const FORMAT_BY_EVENT = {
   },
 };
 
-export interface SampleAlertOptions {
+interface SampleAlertOptions {
   position: Position;
   event: WarningEvent;
   damageThreat?: DamageThreat;

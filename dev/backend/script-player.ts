@@ -12,7 +12,7 @@ import { createScriptCursor, createStrikeRecord, type StrikeScript } from './str
 const SEND_INTERVAL_MS = 100;
 const STORM_WINDOW_MS = 10 * MINUTE_MS;
 
-export interface StrikeRequest extends Position {
+interface StrikeRequest extends Position {
   ageMs?: number;
 }
 

@@ -15,7 +15,7 @@ import type { StrikeScript } from './strike-script';
 const ALERT_POLL_INTERVAL_MS = 500;
 const RATE_LIMIT_PER_MINUTE = 100_000;
 
-export interface ScriptedServerOptions {
+interface ScriptedServerOptions {
   pool: Pool;
   clock: Clock;
   fakes: FakeProviders;

@@ -13,7 +13,7 @@ export interface ScriptedStrike extends Position {
 /** Ordered by `sendOffsetMs`. */
 export type StrikeScript = IterableIterator<ScriptedStrike>;
 
-export interface ScriptCursor {
+interface ScriptCursor {
   /** Returns the strikes to be sent up to `timeMs` that no earlier call has returned. */
   takeStrikesUntil: (timeMs: number) => StrikeRecord[];
 }

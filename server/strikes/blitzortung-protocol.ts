@@ -12,7 +12,7 @@ const MAX_DECODED_LENGTH = 64 * 1024;
 const POSITION_STEP_DEG = 0.0001;
 const NANOSECOND_TIME_PATTERN = /("time"\s*:\s*)(\d{19})(?=\s*[,}])/g;
 
-export type BlitzortungFrame =
+type BlitzortungFrame =
   { type: 'strike'; strike: StrikeRecord } | { type: 'session-end' } | { type: 'invalid'; cause: string };
 
 export function roundStrikePosition(position: Position): Position {

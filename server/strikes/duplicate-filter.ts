@@ -3,13 +3,14 @@ import { LRUCache } from 'lru-cache';
 import { computeDistanceKm } from '@/domain/geo/position';
 import { convertNsToMs, type StrikeRecord } from '@/domain/strikes/feed-messages';
 import { type Clock, MINUTE_MS } from '@/domain/time';
+import { createExpiryOptions } from '@/server/cache-expiry';
 
 export const DUPLICATE_TOLERANCE_NS = 1_000_000;
 const DUPLICATE_TOLERANCE_KM = 30;
 const RETENTION_MS = 2 * MINUTE_MS;
 const MAX_RETAINED_STRIKE_COUNT = 50_000;
 
-export interface DuplicateFilter {
+interface DuplicateFilter {
   /** Returns false for a duplicate of a strike that was accepted in the last 2 minutes. */
   acceptStrike: (strike: StrikeRecord) => boolean;
 }
@@ -24,9 +25,7 @@ export function createDuplicateFilter(clock: Clock): DuplicateFilter {
   const strikesByTimeMs = new LRUCache<number, StrikeRecord[]>({
     maxSize: MAX_RETAINED_STRIKE_COUNT,
     sizeCalculation: (strikes) => strikes.length,
-    ttl: RETENTION_MS,
-    ttlResolution: 0,
-    perf: { now: clock.getNowMs },
+    ...createExpiryOptions(clock, RETENTION_MS),
   });
   const getStrikesAt = (timeMs: number): StrikeRecord[] => strikesByTimeMs.get(timeMs) ?? [];
 

@@ -6,7 +6,7 @@ const MAX_BUFFERED_BYTES = 1024 * 1024;
 const PING_INTERVAL_MS = 30 * SECOND_MS;
 
 /** Messages are UTF-8 buffers, so that all clients share one copy of each. */
-export interface FeedClients {
+interface FeedClients {
   addClient: (socket: WebSocket, initialMessages: Buffer[]) => void;
   broadcastMessage: (message: Buffer) => void;
   disconnectAll: () => void;

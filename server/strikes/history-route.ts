@@ -9,6 +9,8 @@ import { HISTORY_INTERVAL_MS } from '@/domain/strikes/feed-messages';
 import { MAX_STRIKE_AGE_MS } from '@/domain/strikes/strike';
 import { type Clock, HOUR_MS, SECOND_MS } from '@/domain/time';
 import { parseRequestInput, throwDatabaseError } from '@/server/api-error';
+import { createExpiryOptions } from '@/server/cache-expiry';
+import { createIntegerParameterSchema } from '@/server/integer-parameter';
 
 /** Keeps the time in nanoseconds within PostgreSQL's bigint. */
 const MAX_START_MS = 9e12;
@@ -26,18 +28,7 @@ const PRECOMPRESSED_ROUTE: RouteShorthandOptions = {
 };
 
 const parametersSchema = z.object({
-  startMs: z
-    .string()
-    .regex(/^\d+$/, { error: ({ input }) => `must be a non-negative integer, received ${String(input)}` })
-    .transform(Number)
-    .pipe(
-      z
-        .number()
-        .max(MAX_START_MS)
-        .multipleOf(HISTORY_INTERVAL_MS, {
-          error: ({ input }) => `must be a multiple of ${HISTORY_INTERVAL_MS}, received ${String(input)}`,
-        }),
-    ),
+  startMs: createIntegerParameterSchema({ min: 0, max: MAX_START_MS, step: HISTORY_INTERVAL_MS }),
 });
 
 const compressWithGzip = promisify(gzip);
@@ -52,8 +43,7 @@ export function registerHistoryRoute(
     max: MAX_CACHED_INTERVAL_COUNT,
     maxSize: MAX_CACHE_BYTES,
     sizeCalculation: ({ gzipBody }) => gzipBody.length,
-    ttlResolution: 0,
-    perf: { now: clock.getNowMs },
+    ...createExpiryOptions(clock, MUTABLE_POLICY.ttlMs),
     ignoreFetchAbort: true,
     fetchMethod: async (startMs, _staleResponse, { options }) => {
       const endMs = startMs + HISTORY_INTERVAL_MS;

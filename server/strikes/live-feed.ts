@@ -10,7 +10,7 @@ const STATUS_INTERVAL_MS = 5 * SECOND_MS;
 /** Longer than a history response can be stale, so that the backlog and the history overlap. */
 const BACKLOG_DURATION_MS = 30 * SECOND_MS;
 
-export interface LiveFeed {
+interface LiveFeed {
   addClient: (socket: WebSocket) => void;
   publishStrike: (strike: StrikeRecord) => void;
   stop: () => void;

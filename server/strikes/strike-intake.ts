@@ -7,7 +7,7 @@ import { createDuplicateFilter } from './duplicate-filter';
 const MAX_FUTURE_OFFSET_MS = MINUTE_MS;
 const UPSTREAM_DOWN_AFTER_MS = 30 * SECOND_MS;
 
-export interface StrikeIntake {
+interface StrikeIntake {
   receiveStrike: (strike: StrikeRecord) => void;
   countSkippedFrame: () => void;
   getUpstreamStatus: () => UpstreamStatus;

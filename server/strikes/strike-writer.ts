@@ -14,7 +14,7 @@ const BATCH_SIZE = 2000;
 /** About 10 hours of strikes at the usual rate. */
 const MAX_QUEUE_LENGTH = 250_000;
 
-export interface StrikeWriter {
+interface StrikeWriter {
   enqueueStrike: (strike: StrikeRecord) => void;
   /** Stores every strike queued so far. Rejects if the database fails, and keeps those strikes queued. */
   flushQueue: () => Promise<void>;

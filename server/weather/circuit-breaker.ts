@@ -6,7 +6,7 @@ const MAX_CONSECUTIVE_FAILURES = 3;
 /** RainViewer's rate limit clears in about a minute. */
 const OPEN_DURATION_MS = MINUTE_MS;
 
-export interface CircuitBreaker {
+interface CircuitBreaker {
   runCall: <Result>(call: () => Promise<Result>) => Promise<Result>;
 }
 

@@ -4,9 +4,9 @@ import { z } from 'zod';
 import { clampToRange } from '@/domain/numbers';
 import { SECOND_MS, type Clock } from '@/domain/time';
 import { RAIN_CACHE_TIME_MS, RAIN_FORECAST_MINUTE_COUNT, type RainForecast } from '@/domain/weather/rain';
+import { createExpiryOptions } from '@/server/cache-expiry';
 
 import { createCircuitBreaker } from './circuit-breaker';
-import { createExpiryOptions } from './provider-cache';
 import { fetchProviderJson } from './provider-request';
 import type { RainProvider } from './providers';
 

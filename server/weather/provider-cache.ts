@@ -1,19 +1,9 @@
 import { LRUCache } from 'lru-cache';
 
 import type { Clock } from '@/domain/time';
+import { createExpiryOptions } from '@/server/cache-expiry';
 
 import { createCircuitBreaker } from './circuit-breaker';
-
-interface ExpiryOptions {
-  ttl: number;
-  ttlResolution: number;
-  perf: { now: () => number };
-}
-
-/** LRUCache options that expire an entry after `ttlMs`, as measured by `clock`. */
-export function createExpiryOptions(clock: Clock, ttlMs: number): ExpiryOptions {
-  return { ttl: ttlMs, ttlResolution: 0, perf: { now: clock.getNowMs } };
-}
 
 interface CachedLoaderOptions<Value> {
   clock: Clock;

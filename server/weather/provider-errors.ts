@@ -1,11 +1,5 @@
 import { ApiError } from '@/server/api-error';
 
-export class ProviderNotConfiguredError extends ApiError {
-  constructor(layer: 'radar' | 'wind' | 'rain') {
-    super(503, 'not-configured', `No ${layer} provider is configured`);
-  }
-}
-
 /** The provider's rate limit or quota is used up. */
 export class ProviderLimitError extends ApiError {
   constructor(message: string) {

@@ -9,20 +9,21 @@ import {
   type RadarFrame,
 } from '@/domain/weather/radar';
 import { createAddressLimit } from '@/server/address-limit';
-import { ApiError, parseRequestInput } from '@/server/api-error';
+import { ApiError, NotConfiguredError, parseRequestInput } from '@/server/api-error';
+import { createIntegerParameterSchema } from '@/server/integer-parameter';
 
-import { ProviderNotConfiguredError, throwProviderFailure } from './provider-errors';
+import { throwProviderFailure } from './provider-errors';
 import type { RadarProvider } from './providers';
 
 const TILE_CACHE_CONTROL = `public, max-age=${RADAR_MAX_FRAME_AGE_MS / SECOND_MS}, immutable`;
 /** Leaves part of the provider's rate limit to other users. */
 const MAX_UNCACHED_TILES_PER_ADDRESS_PER_MINUTE = 60;
 
-const indexSchema = z.string().regex(/^\d+$/, 'must be a non-negative integer').transform(Number);
-const tileParamsSchema = z
+const indexSchema = createIntegerParameterSchema({ min: 0, max: 2 ** RADAR_MAX_ZOOM - 1 });
+const tileParametersSchema = z
   .object({
     frameId: z.string(),
-    z: indexSchema.pipe(z.number().max(RADAR_MAX_ZOOM)),
+    z: createIntegerParameterSchema({ min: 0, max: RADAR_MAX_ZOOM }),
     x: indexSchema,
     y: indexSchema,
   })
@@ -41,7 +42,7 @@ export function registerRadarRoutes(
   );
 
   server.get('/radar', async (): Promise<RadarFrame> => {
-    if (!provider) throw new ProviderNotConfiguredError('radar');
+    if (!provider) throw new NotConfiguredError('radar');
     const frames = await provider.fetchFrames().catch(throwProviderFailure);
     const frame = frames.at(-1);
     if (!frame || isRadarFrameStale(frame, clock.getNowMs())) {
@@ -56,11 +57,11 @@ export function registerRadarRoutes(
   });
 
   server.get('/radar/:frameId/:z/:x/:y.png', async (request, reply) => {
-    if (!provider) throw new ProviderNotConfiguredError('radar');
-    const { frameId, ...tile } = parseRequestInput(tileParamsSchema, request.params);
+    if (!provider) throw new NotConfiguredError('radar');
+    const { frameId, ...tile } = parseRequestInput(tileParametersSchema, request.params);
     const frames = await provider.fetchFrames().catch(throwProviderFailure);
     const frame = frames.find((listedFrame) => listedFrame.frameId === frameId);
-    if (!frame) throw new ApiError(404, 'not-found', 'frameId: is not a listed radar frame');
+    if (!frame) throw new ApiError(404, 'not-found', `frameId: must be a listed frame, received ${frameId}`);
     if (frame.requiresDownload(tile)) await enforceDownloadLimit(request, reply);
     const png = await frame.fetchTile(tile).catch(throwProviderFailure);
     return reply.type('image/png').header('Cache-Control', TILE_CACHE_CONTROL).send(png);

@@ -2,7 +2,7 @@ import { MINUTE_MS, type Clock } from '@/domain/time';
 
 import { ProviderLimitError } from './provider-errors';
 
-export interface RequestLimiter {
+interface RequestLimiter {
   /** Counts one request, or throws a ProviderLimitError if it would exceed the limit. */
   reserveRequest: () => void;
 }

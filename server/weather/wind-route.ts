@@ -9,17 +9,17 @@ import {
   type WindGrid,
   type WindRegion,
 } from '@/domain/weather/wind-grid';
-import { parseRequestInput } from '@/server/api-error';
+import { NotConfiguredError, parseRequestInput } from '@/server/api-error';
+import { createIntegerParameterSchema } from '@/server/integer-parameter';
 
-import { ProviderNotConfiguredError, throwProviderFailure } from './provider-errors';
+import { throwProviderFailure } from './provider-errors';
 import type { WindField, WindProvider } from './providers';
 
 const REGION_COUNT = (180 / WIND_REGION_SIZE_DEG) * (360 / WIND_REGION_SIZE_DEG);
 
-const cornerSchema = z.coerce.number().int().multipleOf(WIND_REGION_SIZE_DEG);
-const regionParamsSchema = z.object({
-  southLat: cornerSchema.gte(-90).lt(90),
-  westLon: cornerSchema.gte(-180).lt(180),
+const regionParametersSchema = z.object({
+  southLat: createIntegerParameterSchema({ min: -90, max: 60, step: WIND_REGION_SIZE_DEG }),
+  westLon: createIntegerParameterSchema({ min: -180, max: 150, step: WIND_REGION_SIZE_DEG }),
 });
 
 const roundToOneDecimal = (value: number): number => Math.round(value * 10) / 10;
@@ -28,8 +28,8 @@ export function registerWindRoute(server: FastifyInstance, provider: WindProvide
   const bodies = new LRUCache<string, string>({ max: REGION_COUNT });
 
   server.get('/wind/:southLat/:westLon', async (request, reply) => {
-    if (!provider) throw new ProviderNotConfiguredError('wind');
-    const region = parseRequestInput(regionParamsSchema, request.params);
+    if (!provider) throw new NotConfiguredError('wind');
+    const region = parseRequestInput(regionParametersSchema, request.params);
     const field = await provider.fetchWindField().catch(throwProviderFailure);
     const key = `${field.timeMs}/${region.southLat}/${region.westLon}`;
     const body = bodies.get(key) ?? JSON.stringify(sampleRegion(field, region));

@@ -6,9 +6,9 @@ import { startDatabaseProxy } from '@/test/support/database-proxy';
 import { startHangingProviders } from '@/test/support/hanging-providers';
 import { connectToFeed, startTestUpstream } from '@/test/support/relay';
 import { buildStrikeRecord } from '@/test/support/strike-builders';
-import { selectAllStrikes, setUpStrikeDatabase } from '@/test/support/strike-database';
+import { setUpTestDatabase } from '@/test/support/test-database';
 
-const database = setUpStrikeDatabase();
+const database = setUpTestDatabase();
 
 async function startBackendInOutage() {
   const proxy = await startDatabaseProxy(database.url);
@@ -37,7 +37,7 @@ test('a strike that could not be saved is stored when PostgreSQL is back', async
   await upstream.deliverStrikes([strike]);
   await expect.poll(() => backend.logLines.join()).toContain('Saving strikes failed');
   proxy.setReachable(true);
-  await expect.poll(() => selectAllStrikes(database)).toEqual([strike]);
+  await expect.poll(database.selectStrikes).toEqual([strike]);
 });
 
 test('subscription requests answer 503 until PostgreSQL is back', async () => {

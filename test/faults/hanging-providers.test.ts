@@ -4,9 +4,9 @@ import { startBackendProcess } from '@/test/support/backend-process';
 import { requestOutcome, SUBSCRIPTION, SUBSCRIPTION_PATH } from '@/test/support/backend-requests';
 import { startHangingProviders } from '@/test/support/hanging-providers';
 import { connectToFeed } from '@/test/support/relay';
-import { setUpStrikeDatabase } from '@/test/support/strike-database';
+import { setUpTestDatabase } from '@/test/support/test-database';
 
-const database = setUpStrikeDatabase();
+const database = setUpTestDatabase();
 
 async function startBackendWithHangingProviders() {
   const { variables } = await startHangingProviders();
@@ -34,10 +34,14 @@ test('every route answers while every provider hangs', { timeout: 60_000 }, asyn
   ]);
 });
 
-test('the feed and the health check report hanging providers', async () => {
+test('the feed reports a hanging upstream as down', async () => {
   const { url } = await startBackendWithHangingProviders();
   const feed = await connectToFeed(url);
   await expect.poll(() => feed.getStatuses()[0]).toBe('down');
+});
+
+test('the health check reports hanging providers', async () => {
+  const { url } = await startBackendWithHangingProviders();
   expect(await (await fetch(`${url}/health`)).json()).toEqual({
     database: { status: 'ok' },
     upstream: { status: 'down', skippedFrameCount: 0, queuedStrikeCount: 0 },

@@ -6,12 +6,12 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { requestOutcome, SUBSCRIPTION_PATH } from '@/test/support/backend-requests';
 import { connectToFeed } from '@/test/support/relay';
 import { spawnBackend } from '@/test/support/spawn-backend';
-import { setUpStrikeDatabase } from '@/test/support/strike-database';
+import { setUpTestDatabase } from '@/test/support/test-database';
 
 const NESTED_ARRAYS = `{"latRounded":${'['.repeat(4000)}${']'.repeat(4000)}}`;
 const NESTED_OBJECTS = `${'{"a":'.repeat(1300)}1${'}'.repeat(1300)}`;
 
-const database = setUpStrikeDatabase();
+const database = setUpTestDatabase();
 const rainServer = createServer();
 let backend;
 let url;

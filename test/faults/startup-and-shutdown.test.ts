@@ -5,9 +5,9 @@ import { startDatabaseProxy } from '@/test/support/database-proxy';
 import { startHangingProviders } from '@/test/support/hanging-providers';
 import { connectToFeed, startTestUpstream } from '@/test/support/relay';
 import { buildStrikeRecord } from '@/test/support/strike-builders';
-import { selectAllStrikes, setUpStrikeDatabase } from '@/test/support/strike-database';
+import { setUpTestDatabase } from '@/test/support/test-database';
 
-const database = setUpStrikeDatabase();
+const database = setUpTestDatabase();
 
 test('a partly configured provider ends the startup with one message', async () => {
   await expect(
@@ -31,7 +31,7 @@ test('SIGTERM stores the queued strikes before the process exits', async () => {
   const strike = buildStrikeRecord({ timeMs: Date.now() });
   await upstream.deliverStrikes([strike]);
   await backend.stop('SIGTERM');
-  expect(await selectAllStrikes(database)).toEqual([strike]);
+  expect(await database.selectStrikes()).toEqual([strike]);
 });
 
 test('SIGTERM exits with code 0 despite hanging providers and a client that has stopped reading', async () => {

@@ -3,9 +3,9 @@ import { expect, test } from 'vitest';
 import { startBackendProcess } from '@/test/support/backend-process';
 import { startTestUpstream } from '@/test/support/relay';
 import { buildStrikeRecord } from '@/test/support/strike-builders';
-import { selectAllStrikes, setUpStrikeDatabase } from '@/test/support/strike-database';
+import { setUpTestDatabase } from '@/test/support/test-database';
 
-const database = setUpStrikeDatabase();
+const database = setUpTestDatabase();
 
 async function relayStrikes(strikes) {
   const upstream = await startTestUpstream();
@@ -22,7 +22,7 @@ test('two instances store each discharge once, whichever solution each received'
     relayStrikes(buildSolutions(30).slice(0, 200)),
     relayStrikes(buildSolutions(30.1).slice(100)),
   ]);
-  expect(await selectAllStrikes(database)).toHaveLength(300);
+  expect(await database.selectStrikes()).toHaveLength(300);
 });
 
 test('two instances can start together on an empty schema', async () => {

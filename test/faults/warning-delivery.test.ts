@@ -4,12 +4,13 @@ import { buildAlertFeature } from '@/test/support/alert-builders';
 import { startBackendProcess } from '@/test/support/backend-process';
 import { startLoopbackApnsServer } from '@/test/support/loopback-apns-server';
 import { startLoopbackServer } from '@/test/support/loopback-server';
-import { insertSubscriptions, setUpWarningsDatabase } from '@/test/support/warnings-backend';
+import { setUpTestDatabase } from '@/test/support/test-database';
+import { insertSubscriptions } from '@/test/support/warnings-backend';
 
 /** More than the 1,000 pushes that one instance has in progress at a time. */
 const SUBSCRIBER_COUNT = 1200;
 
-const database = setUpWarningsDatabase();
+const database = setUpTestDatabase();
 
 /** `issueWarning` makes NWS list a warning for every subscriber. APNs answers only after `releaseResponses`. */
 async function startProviders() {
@@ -28,12 +29,7 @@ async function startProviders() {
       NWS_BASE_URL: nws.url,
       NWS_USER_AGENT: 'Afterflash tests',
       NWS_POLL_INTERVAL_MS: '100',
-      APNS_URL: apns.url,
-      APNS_KEY_FILE: apns.keyFile,
-      APNS_KEY_ID: 'KEY1234567',
-      APNS_TEAM_ID: 'TEAM123456',
-      APNS_TOPIC: 'com.example.afterflash',
-      NODE_EXTRA_CA_CERTS: apns.certificateFile,
+      ...apns.backendVariables,
     });
   const waitForPushCount = (count: number) => expect.poll(() => apns.requests.length).toBe(count);
   return { pushes: apns.requests, issueWarning, releaseResponses, startBackend, waitForPushCount };

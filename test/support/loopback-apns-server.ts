@@ -1,16 +1,14 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createSecureServer, type Http2ServerResponse, type Http2Session } from 'node:http2';
 import type { AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { text } from 'node:stream/consumers';
 
 import { generate as generateCertificate } from 'selfsigned';
 import { onTestFinished } from 'vitest';
 
 import type { RecordedRequest } from './loopback-server';
+import { writeTemporaryFile } from './temporary-file';
 
 const IP_ADDRESS_NAME_TYPE = 7;
 
@@ -22,13 +20,8 @@ async function generateCredentials() {
     extensions: [{ name: 'subjectAltName', altNames: [{ type: IP_ADDRESS_NAME_TYPE, ip: '127.0.0.1' }] }],
   });
   const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  const directory = await mkdtemp(path.join(tmpdir(), 'afterflash-apns-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const keyFile = path.join(directory, 'key.p8');
-  const certificateFile = path.join(directory, 'certificate.pem');
-  await writeFile(keyFile, privateKey.export({ type: 'pkcs8', format: 'pem' }));
-  await writeFile(certificateFile, tls.cert);
-  return { tlsKey: tls.private, certificate: tls.cert, certificateFile, keyFile, publicKey };
+  const keyFile = await writeTemporaryFile('key.p8', privateKey.export({ type: 'pkcs8', format: 'pem' }));
+  return { tlsKey: tls.private, certificate: tls.cert, keyFile, publicKey };
 }
 
 /** An HTTP/2 server with TLS on 127.0.0.1 that records its requests and closes when the current test ends. */
@@ -54,5 +47,13 @@ export async function startLoopbackApnsServer(
     sessions.forEach((session) => session.destroy());
   });
   const url = `https://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  return { url, requests, sessions, ...credentials };
+  const backendVariables = {
+    APNS_URL: url,
+    APNS_KEY_FILE: credentials.keyFile,
+    APNS_KEY_ID: 'KEY1234567',
+    APNS_TEAM_ID: 'TEAM123456',
+    APNS_TOPIC: 'app.afterflash',
+    NODE_EXTRA_CA_CERTS: await writeTemporaryFile('certificate.pem', credentials.certificate),
+  };
+  return { url, requests, sessions, backendVariables, ...credentials };
 }

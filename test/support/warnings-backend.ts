@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { afterAll, beforeAll, beforeEach, expect, vi } from 'vitest';
+import { expect, vi } from 'vitest';
 
 import { createFakePushSender } from '@/dev/backend/fake-push-sender';
-import { openTemporarySchema, type DevDatabase } from '@/dev/dev-database';
+import type { DevDatabase } from '@/dev/dev-database';
 import { createActiveAlerts } from '@/server/warnings/alerts/active-alerts';
 import { pollAlerts } from '@/server/warnings/alerts/poll-alerts';
 import { registerWarningListRoute } from '@/server/warnings/alerts/warning-list-route';
@@ -13,21 +13,6 @@ import { registerSubscriptionRoutes } from '@/server/warnings/subscriptions/subs
 import { WARNED_POSITION } from './alert-builders';
 import { createFakeClock } from './fake-clock';
 import { createTestHttpServer } from './http-server';
-
-/** One schema for the test file, with the warnings tables emptied before each test. */
-export function setUpWarningsDatabase() {
-  const database = {} as DevDatabase;
-  beforeAll(async () => void Object.assign(database, await openTemporarySchema()));
-  beforeEach(() =>
-    database.pool.query(
-      'DELETE FROM warning_subscriptions; DELETE FROM warnings; DELETE FROM deleted_device_ids',
-    ),
-  );
-  afterAll(() => database.close());
-  return Object.assign(database, {
-    selectRows: async (table: string) => (await database.pool.query(`SELECT * FROM ${table}`)).rows,
-  });
-}
 
 /** A PUT body for WARNED_POSITION with a new token. */
 export function buildSubscription(fields = {}) {

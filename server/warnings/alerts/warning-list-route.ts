@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
 import type { WarningList } from '@/domain/warnings/warning';
-import { ApiError } from '@/server/api-error';
+import { NotConfiguredError } from '@/server/api-error';
 
 import { hasPolygon, type ActiveAlerts } from './active-alerts';
 
@@ -10,7 +10,7 @@ export function registerWarningListRoute(
   { activeAlerts, hasAlertSource }: { activeAlerts: ActiveAlerts; hasAlertSource: boolean },
 ): void {
   server.get('/warnings', async (): Promise<WarningList> => {
-    if (!hasAlertSource) throw new ApiError(503, 'not-configured', 'The alert source is not configured');
+    if (!hasAlertSource) throw new NotConfiguredError('alert');
     const alerts = activeAlerts.getAlerts().filter(hasPolygon);
     return {
       lastSuccessfulPollMs: activeAlerts.getLastSuccessfulPollMs(),

@@ -6,7 +6,7 @@ import { isInUnitedStates } from '@/domain/geo/united-states';
 import { MINUTE_MS } from '@/domain/time';
 import { subscriptionSchema } from '@/domain/warnings/subscription';
 import { createAddressLimit } from '@/server/address-limit';
-import { ApiError, parseRequestInput, throwDatabaseError } from '@/server/api-error';
+import { ApiError, NotConfiguredError, parseRequestInput, throwDatabaseError } from '@/server/api-error';
 
 import {
   sendTestNotification,
@@ -32,23 +32,16 @@ export function registerSubscriptionRoutes(
   server.put('/subscriptions/:deviceId', async (request, reply) => {
     const { deviceId } = parseRequestInput(parametersSchema, request.params);
     const subscription = parseRequestInput(subscriptionSchema, request.body);
-    if (!isInUnitedStates({ lat: subscription.latRounded, lon: subscription.lonRounded })) {
+    const { platform, latRounded, lonRounded } = subscription;
+    if (!isInUnitedStates({ lat: latRounded, lon: lonRounded })) {
       throw new ApiError(
         422,
         'outside-united-states',
         'latRounded, lonRounded: must be in the United States',
       );
     }
-    if (!dependencies.hasAlertSource) {
-      throw new ApiError(503, 'not-configured', 'The alert source is not configured');
-    }
-    if (!dependencies.pushSenders[subscription.platform]) {
-      throw new ApiError(
-        503,
-        'not-configured',
-        `platform: push for ${subscription.platform} is not configured`,
-      );
-    }
+    if (!dependencies.hasAlertSource) throw new NotConfiguredError('alert');
+    if (!dependencies.pushSenders[platform]) throw new NotConfiguredError(`${platform} push`);
 
     const result = await subscribeDevice(dependencies, deviceId, subscription).catch(throwDatabaseError);
     if (result === 'already-deleted') {
@@ -76,7 +69,7 @@ export function registerSubscriptionRoutes(
       case 'unregistered':
         throw new ApiError(404, 'not-found', 'deviceId: has no subscription with a registered pushToken');
       case 'not-configured':
-        throw new ApiError(503, 'not-configured', "Push for the subscription's platform is not configured");
+        throw new NotConfiguredError('push');
       case 'transient-failure':
       case 'permanent-failure':
         throw new ApiError(502, 'push-failed', 'The push provider did not accept the notification', {

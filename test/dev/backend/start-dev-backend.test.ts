@@ -1,16 +1,13 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import { expect, onTestFinished, test } from 'vitest';
 
 import { startDevBackend } from '@/dev/backend/start-dev-backend';
 import { MINUTE_MS } from '@/domain/time';
 import { connectToFeed } from '@/test/support/relay';
 import { JACKSON } from '@/test/support/strike-builders';
-import { selectAllStrikes, setUpStrikeDatabase } from '@/test/support/strike-database';
+import { writeTemporaryFile } from '@/test/support/temporary-file';
+import { setUpTestDatabase } from '@/test/support/test-database';
 
-const database = setUpStrikeDatabase();
+const database = setUpTestDatabase();
 
 async function startBackend(scenarioName) {
   const backend = await startDevBackend({ database, host: '127.0.0.1', port: 0, scenarioName });
@@ -32,13 +29,13 @@ test('startScenario leaves no strike of the previous scenario', async () => {
   await backend.startScenario('empty');
   const feed = await connectToFeed(backend.url);
   await expect.poll(() => feed.messages[1]).toEqual({ type: 'strikes', strikes: [] });
-  expect(await selectAllStrikes(database)).toEqual([]);
+  expect(await database.selectStrikes()).toEqual([]);
 });
 
 test('of two concurrent scenario changes the later one remains', async () => {
   const backend = await startBackend('quiet');
   await Promise.all([backend.startScenario('approach'), backend.startScenario('empty')]);
-  expect(await selectAllStrikes(database)).toEqual([]);
+  expect(await database.selectStrikes()).toEqual([]);
 });
 
 test('strikes emitted at one position and age all reach the feed', async () => {
@@ -57,13 +54,10 @@ test('advanceClock delivers the strikes of the skipped time', async () => {
 });
 
 test('a replay stores its first minutes as history, without duplicates', async () => {
-  const directory = await mkdtemp(path.join(tmpdir(), 'afterflash-replay-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const filePath = path.join(directory, 'recording.csv');
   const rows = ['1600000000000000001,10,20', '1600000000000000002,10.1,20', '1600003000000000001,30,40'];
-  await writeFile(filePath, ['time_ns,lat,lon', ...rows].join('\n'));
+  const filePath = await writeTemporaryFile('recording.csv', ['time_ns,lat,lon', ...rows].join('\n'));
   await (await startBackend('quiet')).startReplay(filePath, 5);
-  expect(await selectAllStrikes(database)).toMatchObject([{ lat: 10, lon: 20 }]);
+  expect(await database.selectStrikes()).toMatchObject([{ lat: 10, lon: 20 }]);
 });
 
 test('a missing replay file is reported and leaves the scenario running', async () => {

@@ -3,9 +3,9 @@ import { expect, test } from 'vitest';
 import { registerHealthRoute } from '@/server/health/health-route';
 import { startDatabaseProxy } from '@/test/support/database-proxy';
 import { createTestHttpServer } from '@/test/support/http-server';
-import { setUpStrikeDatabase } from '@/test/support/strike-database';
+import { setUpTestDatabase } from '@/test/support/test-database';
 
-const database = setUpStrikeDatabase();
+const database = setUpTestDatabase();
 
 async function requestHealth({ pool = database.pool, upstream = 'live', alertPoll = 'ok' }) {
   const { server } = await createTestHttpServer();

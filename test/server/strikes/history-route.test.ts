@@ -10,12 +10,12 @@ import { createFakeClock, TEST_TIME_MS } from '@/test/support/fake-clock';
 import { createTestHttpServer } from '@/test/support/http-server';
 import { startTestRelay } from '@/test/support/relay';
 import { buildStrikeRecord } from '@/test/support/strike-builders';
-import { setUpStrikeDatabase } from '@/test/support/strike-database';
+import { setUpTestDatabase } from '@/test/support/test-database';
 
 const HISTORY_URL = `/strikes/${TEST_TIME_MS}`;
 const STRIKE = buildStrikeRecord();
 
-const database = setUpStrikeDatabase();
+const database = setUpTestDatabase();
 
 test('an interval includes its start and excludes its end', async () => {
   const strikes = [-1, 0, 299_999, 300_000].map((offsetMs) =>
@@ -37,9 +37,9 @@ test('a client that accepts gzip receives the body compressed once', async () =>
 test.each([
   ['17', 'startMs: must be a multiple of 300000, received 17'],
   ['1780336800001', 'startMs: must be a multiple of 300000, received 1780336800001'],
-  ['-300000', 'startMs: must be a non-negative integer, received -300000'],
-  ['3e5', 'startMs: must be a non-negative integer, received 3e5'],
-  ['30000000000000000', 'startMs: Too big: expected number to be <=9000000000000'],
+  ['-300000', 'startMs: must be from 0 to 9000000000000, received -300000'],
+  ['3e5', 'startMs: must be an integer, received 3e5'],
+  ['30000000000000000', 'startMs: must be from 0 to 9000000000000, received 30000000000000000'],
 ])('startMs %s answers 400', async (startMs, message) => {
   const { server } = await startTestRelay(database.pool);
   const response = await server.inject(`/strikes/${startMs}`);

@@ -5,12 +5,12 @@ import { HOUR_MS } from '@/domain/time';
 import { TEST_TIME_MS } from '@/test/support/fake-clock';
 import { connectToFeed, startTestRelay } from '@/test/support/relay';
 import { buildStrikeRecord } from '@/test/support/strike-builders';
-import { selectAllStrikes, setUpStrikeDatabase } from '@/test/support/strike-database';
+import { setUpTestDatabase } from '@/test/support/test-database';
 
 const FIRST_STRIKE = { timeNs: '1780336795123456789', lat: 35.4676, lon: -97.5164 };
 const SECOND_STRIKE = buildStrikeRecord();
 
-const database = setUpStrikeDatabase();
+const database = setUpTestDatabase();
 
 test('two solutions of one discharge reach a client as one strike', async () => {
   const { url, upstream } = await startTestRelay(database.pool);
@@ -23,7 +23,7 @@ test('two solutions of one discharge reach a client as one strike', async () => 
 test('a strike is stored with its exact digits', async () => {
   const { upstream } = await startTestRelay(database.pool);
   upstream.sendStrikes([FIRST_STRIKE]);
-  await expect.poll(() => selectAllStrikes(database)).toEqual([FIRST_STRIKE]);
+  await expect.poll(database.selectStrikes).toEqual([FIRST_STRIKE]);
 });
 
 test.each([
@@ -67,5 +67,5 @@ test('strikes over 25 hours old are deleted', async () => {
   const expiredStrike = buildStrikeRecord({ timeMs: TEST_TIME_MS - 25 * HOUR_MS - 1 });
   await insertStrikes(database.pool, [retainedStrike, expiredStrike]);
   await startTestRelay(database.pool);
-  await expect.poll(() => selectAllStrikes(database)).toEqual([retainedStrike]);
+  await expect.poll(database.selectStrikes).toEqual([retainedStrike]);
 });

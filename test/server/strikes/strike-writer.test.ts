@@ -6,9 +6,9 @@ import { startDatabaseProxy } from '@/test/support/database-proxy';
 import { createFakeClock, TEST_TIME_MS } from '@/test/support/fake-clock';
 import { createRecordingLogger } from '@/test/support/http-server';
 import { buildStrikeRecord } from '@/test/support/strike-builders';
-import { selectAllStrikes, setUpStrikeDatabase } from '@/test/support/strike-database';
+import { setUpTestDatabase } from '@/test/support/test-database';
 
-const database = setUpStrikeDatabase();
+const database = setUpTestDatabase();
 
 function startWriter(pool = database.pool) {
   const writer = startStrikeWriter(pool, createFakeClock(), createRecordingLogger().logger);
@@ -26,7 +26,7 @@ test('a flush stores a queue of several batches', async () => {
   const writer = startWriter();
   buildStrikes(4001).forEach(writer.enqueueStrike);
   await writer.flushQueue();
-  expect(await selectAllStrikes(database)).toHaveLength(4001);
+  expect(await database.selectStrikes()).toHaveLength(4001);
 });
 
 test('a flush includes a strike that was queued during the previous flush', async () => {
@@ -37,7 +37,7 @@ test('a flush includes a strike that was queued during the previous flush', asyn
   await new Promise(setImmediate);
   writer.enqueueStrike(strikes[1]);
   await writer.flushQueue();
-  expect(await selectAllStrikes(database)).toEqual(strikes);
+  expect(await database.selectStrikes()).toEqual(strikes);
 });
 
 test('a strike that is already stored does not fail its batch', async () => {
@@ -46,7 +46,7 @@ test('a strike that is already stored does not fail its batch', async () => {
   const writer = startWriter();
   strikes.forEach(writer.enqueueStrike);
   await writer.flushQueue();
-  expect(await selectAllStrikes(database)).toEqual(strikes);
+  expect(await database.selectStrikes()).toEqual(strikes);
 });
 
 test('concurrent writers with different solutions of each discharge store one of them', async () => {
@@ -54,7 +54,7 @@ test('concurrent writers with different solutions of each discharge store one of
   buildStrikes(1000, 30).forEach(writers[0].enqueueStrike);
   buildStrikes(1000, 30.1).forEach(writers[1].enqueueStrike);
   await Promise.all(writers.map((writer) => writer.flushQueue()));
-  expect(await selectAllStrikes(database)).toHaveLength(1000);
+  expect(await database.selectStrikes()).toHaveLength(1000);
 });
 
 test('simultaneous strikes over 30 km apart are both stored', async () => {
@@ -62,7 +62,7 @@ test('simultaneous strikes over 30 km apart are both stored', async () => {
   const writer = startWriter();
   buildStrikes(1, 31).forEach(writer.enqueueStrike);
   await writer.flushQueue();
-  expect(await selectAllStrikes(database)).toHaveLength(2);
+  expect(await database.selectStrikes()).toHaveLength(2);
 });
 
 test('a queue of 250,000 strikes drops a batch instead of growing', async () => {

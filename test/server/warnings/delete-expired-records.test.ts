@@ -6,9 +6,10 @@ import { DAY_MS } from '@/domain/time';
 import { deleteExpiredRecords } from '@/server/warnings/delete-expired-records';
 import { buildAlertFeature, WARNING_END_MS } from '@/test/support/alert-builders';
 import { TEST_TIME_MS } from '@/test/support/fake-clock';
-import { createWarningsBackend, setUpWarningsDatabase } from '@/test/support/warnings-backend';
+import { setUpTestDatabase } from '@/test/support/test-database';
+import { createWarningsBackend } from '@/test/support/warnings-backend';
 
-const database = setUpWarningsDatabase();
+const database = setUpTestDatabase();
 
 beforeEach(async () => {
   const backend = await createWarningsBackend(database);

@@ -11,11 +11,12 @@ import { registerWarnings } from '@/server/warnings/register-warnings';
 import { WARNED_POSITION } from '@/test/support/alert-builders';
 import { createFakeClock, TEST_TIME_MS } from '@/test/support/fake-clock';
 import { createTestHttpServer } from '@/test/support/http-server';
-import { buildSubscription, setUpWarningsDatabase } from '@/test/support/warnings-backend';
+import { setUpTestDatabase } from '@/test/support/test-database';
+import { buildSubscription } from '@/test/support/warnings-backend';
 
 const TORNADO = { position: WARNED_POSITION, event: 'Tornado Warning' };
 
-const database = setUpWarningsDatabase();
+const database = setUpTestDatabase();
 
 async function startWarnings(options = {}) {
   const { server } = await createTestHttpServer();

@@ -49,11 +49,12 @@ describe('radar', () => {
   });
 
   test.each([
-    ['8/0/0', 'z: Too big: expected number to be <=7'],
-    ['7/128/0', 'x: must be less than 2^z'],
+    ['8/0/0', 'z: must be from 0 to 7, received 8'],
+    ['7/128/0', 'x: must be from 0 to 127, received 128'],
+    ['6/64/0', 'x: must be less than 2^z'],
     ['0/0/1', 'y: must be less than 2^z'],
-    ['7/-1/0', 'x: must be a non-negative integer'],
-    ['7/1.5/0', 'x: must be a non-negative integer'],
+    ['7/-1/0', 'x: must be from 0 to 127, received -1'],
+    ['7/1.5/0', 'x: must be an integer, received 1.5'],
   ])('tile %s is refused with "%s"', async (tile, message) => {
     const response = await requestRadar(`/radar/${TEST_TIME_MS}/${tile}.png`);
     expect(response.json()).toEqual({ error: 'invalid-request', message });
@@ -72,16 +73,17 @@ describe('wind', () => {
   });
 
   test.each([
-    ['35/-120', 'southLat'],
-    ['90/0', 'southLat'],
-    ['-120/0', 'southLat'],
-    ['north/0', 'southLat'],
-    ['30/-97.5', 'westLon'],
-    ['30/180', 'westLon'],
-  ])('region %s is refused for its %s', async (region, field) => {
+    ['35/-120', 'southLat: must be a multiple of 30, received 35'],
+    ['90/0', 'southLat: must be from -90 to 60, received 90'],
+    ['-120/0', 'southLat: must be from -90 to 60, received -120'],
+    ['north/0', 'southLat: must be an integer, received north'],
+    ['0x1e/0', 'southLat: must be an integer, received 0x1e'],
+    ['30/-97.5', 'westLon: must be an integer, received -97.5'],
+    ['30/180', 'westLon: must be from -180 to 150, received 180'],
+  ])('region %s is refused with "%s"', async (region, message) => {
     const { server } = await createWeatherServer({ windProvider: createFakeWindProvider({ clock }) });
     const response = await server.inject(`/wind/${region}`);
-    expect(response.json()).toEqual({ error: 'invalid-request', message: expect.stringContaining(field) });
+    expect(response.json()).toEqual({ error: 'invalid-request', message });
   });
 });
 

@@ -4,9 +4,10 @@ import { createNwsAlertSource } from '@/server/warnings/alerts/nws-alert-source'
 import { buildAlertFeature, WARNING_END_MS } from '@/test/support/alert-builders';
 import { TEST_TIME_MS } from '@/test/support/fake-clock';
 import { startLoopbackServer } from '@/test/support/loopback-server';
-import { createWarningsBackend, setUpWarningsDatabase } from '@/test/support/warnings-backend';
+import { setUpTestDatabase } from '@/test/support/test-database';
+import { createWarningsBackend } from '@/test/support/warnings-backend';
 
-const database = setUpWarningsDatabase();
+const database = setUpTestDatabase();
 const failingSource = { fetchActiveAlerts: () => Promise.reject(new Error('Timeout')) };
 const TORNADO_WATCH = {
   properties: { event: 'Tornado Watch' },

@@ -1,13 +1,10 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { buildAlertFeature } from '@/test/support/alert-builders';
-import {
-  createWarningsBackend,
-  setUpWarningsDatabase,
-  waitForBlockedTransaction,
-} from '@/test/support/warnings-backend';
+import { setUpTestDatabase } from '@/test/support/test-database';
+import { createWarningsBackend, waitForBlockedTransaction } from '@/test/support/warnings-backend';
 
-const database = setUpWarningsDatabase();
+const database = setUpTestDatabase();
 const issuance = buildAlertFeature();
 const continuation = buildAlertFeature({ action: 'CON', sentMinute: 10 });
 const cancellation = buildAlertFeature({

@@ -7,14 +7,14 @@ import { saveSubscription } from '@/database/warning-subscriptions';
 import { doesWarningCoverPosition } from '@/domain/warnings/coverage';
 import { buildAlertFeature, buildParsedAlert, WARNED_RING } from '@/test/support/alert-builders';
 import { buildRectangleRing } from '@/test/support/build-warning';
+import { setUpTestDatabase } from '@/test/support/test-database';
 import {
   buildSubscription,
   createWarningsBackend,
   insertSubscriptions,
-  setUpWarningsDatabase,
 } from '@/test/support/warnings-backend';
 
-const database = setUpWarningsDatabase();
+const database = setUpTestDatabase();
 const issuance = buildAlertFeature();
 const EASTERN_RING = buildRectangleRing(-90.1, 32.2, -89.8, 32.4);
 const eastwardUpdate = buildAlertFeature({ action: 'CON', sentMinute: 10, ring: EASTERN_RING });

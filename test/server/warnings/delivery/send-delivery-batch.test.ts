@@ -2,17 +2,17 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import { buildAlertFeature, WARNING_END_MS } from '@/test/support/alert-builders';
 import { TEST_TIME_MS } from '@/test/support/fake-clock';
+import { setUpTestDatabase } from '@/test/support/test-database';
 import {
   buildSubscription,
   createWarningsBackend,
   insertSubscriptions,
-  setUpWarningsDatabase,
 } from '@/test/support/warnings-backend';
 
 const TRANSIENT_FAILURE = { status: 'transient-failure', reason: 'APNs 503: ServiceUnavailable' };
 const PERMANENT_FAILURE = { status: 'permanent-failure', reason: 'APNs 400: BadDeviceToken' };
 
-const database = setUpWarningsDatabase();
+const database = setUpTestDatabase();
 const tornado = buildAlertFeature();
 const thunderstorm = buildAlertFeature({ event: 'Severe Thunderstorm Warning', damageThreat: 'destructive' });
 let backend;

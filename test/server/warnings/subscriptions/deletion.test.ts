@@ -6,16 +6,16 @@ import { runInTransaction } from '@/database/pool';
 import { deleteSubscription } from '@/database/warning-subscriptions';
 import { buildAlertFeature } from '@/test/support/alert-builders';
 import { TEST_TIME_MS } from '@/test/support/fake-clock';
+import { setUpTestDatabase } from '@/test/support/test-database';
 import {
   buildSubscription,
   createWarningsBackend,
-  setUpWarningsDatabase,
   waitForBlockedTransaction,
 } from '@/test/support/warnings-backend';
 
 const TRANSIENT_FAILURE = { status: 'transient-failure', reason: 'APNs 503: ServiceUnavailable' };
 
-const database = setUpWarningsDatabase();
+const database = setUpTestDatabase();
 const tornado = buildAlertFeature();
 let backend;
 let deviceId;

@@ -6,13 +6,10 @@ import { createPool } from '@/database/pool';
 import { saveSubscription } from '@/database/warning-subscriptions';
 import { buildAlertFeature } from '@/test/support/alert-builders';
 import { TEST_TIME_MS } from '@/test/support/fake-clock';
-import {
-  buildSubscription,
-  createWarningsBackend,
-  setUpWarningsDatabase,
-} from '@/test/support/warnings-backend';
+import { setUpTestDatabase } from '@/test/support/test-database';
+import { buildSubscription, createWarningsBackend } from '@/test/support/warnings-backend';
 
-const database = setUpWarningsDatabase();
+const database = setUpTestDatabase();
 const selectSubscriptions = () => database.selectRows('warning_subscriptions');
 let backend;
 
