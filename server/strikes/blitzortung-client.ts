@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { WebSocket } from 'ws';
+import type { ClientOptions, WebSocket } from 'ws';
 
 import type { StrikeRecord } from '@/domain/strikes/feed-messages';
 import { SECOND_MS } from '@/domain/time';
@@ -16,13 +16,14 @@ const MAX_PAYLOAD_BYTES = 4 * 1024 * 1024;
 interface BlitzortungClientOptions {
   /** At least one. They are used in rotation, one connection at a time. */
   urls: string[];
+  openSocket: (url: string, options: ClientOptions) => WebSocket;
   logger: FastifyBaseLogger;
   onStrike: (strike: StrikeRecord) => void;
   onInvalidFrame: () => void;
 }
 
 export function startBlitzortungClient(options: BlitzortungClientOptions): { stop: () => void } {
-  const { urls, logger, onStrike, onInvalidFrame } = options;
+  const { urls, openSocket, logger, onStrike, onInvalidFrame } = options;
   let socket: WebSocket;
   let silenceTimer: ReturnType<typeof setTimeout> | undefined;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
@@ -31,7 +32,7 @@ export function startBlitzortungClient(options: BlitzortungClientOptions): { sto
   let isStopped = false;
 
   function openConnection(): void {
-    socket = new WebSocket(urls[urlIndex] as string, { maxPayload: MAX_PAYLOAD_BYTES });
+    socket = openSocket(urls[urlIndex] as string, { maxPayload: MAX_PAYLOAD_BYTES });
     restartSilenceTimer();
     socket.on('open', () => socket.send(SUBSCRIBE_MESSAGE));
     socket.on('message', handleMessage);

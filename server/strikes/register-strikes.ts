@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
+import { WebSocket } from 'ws';
 
 import { deleteStrikesBefore, selectStrikesAsJson } from '@/database/strikes';
 import type { UpstreamStatus } from '@/domain/strikes/feed-messages';
@@ -44,6 +45,7 @@ export function registerStrikes(
     blitzortungUrls &&
     startBlitzortungClient({
       urls: blitzortungUrls,
+      openSocket: (url, options) => new WebSocket(url, options),
       logger: server.log,
       onStrike: intake.receiveStrike,
       onInvalidFrame: intake.countSkippedFrame,

@@ -1,7 +1,6 @@
 import { EventEmitter } from 'node:events';
 
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
-import { WebSocket } from 'ws';
 
 import { encodeStrikeFrame } from '@/dev/backend/fake-blitzortung';
 import { startBlitzortungClient } from '@/server/strikes/blitzortung-client';
@@ -9,7 +8,6 @@ import { createRecordingLogger } from '@/test/support/http-server';
 import { buildStrikeRecord } from '@/test/support/strike-builders';
 
 // These tests cover timing. register-strikes.test.ts runs the client on real sockets.
-vi.mock('ws', () => ({ WebSocket: vi.fn() }));
 
 const STRIKE_FRAME = Buffer.from(encodeStrikeFrame(buildStrikeRecord()));
 
@@ -20,15 +18,16 @@ beforeEach(() => {
 
 function startClient() {
   const sockets = [];
-  vi.mocked(WebSocket).mockImplementation(function (url) {
+  function openSocket(url) {
     const socket = new EventEmitter();
     sockets.push(
       Object.assign(socket, { url, createdAtMs: Date.now(), terminate: () => socket.emit('close') }),
     );
     return socket;
-  });
+  }
   const client = startBlitzortungClient({
     urls: ['first', 'second'],
+    openSocket,
     logger: createRecordingLogger().logger,
     onStrike: vi.fn(),
     onInvalidFrame: vi.fn(),
