@@ -6,6 +6,7 @@ import {
   INITIAL_SUBSCRIPTION_STATE,
   reduceSubscription,
   restoreSubscription,
+  shouldPersistSubscription,
   subscriptionStateSchema,
   type SubscriptionEvent,
   type SubscriptionState,
@@ -30,9 +31,7 @@ export async function loadPersistedMachine(storage: KeyValueStorage): Promise<Pe
 
   // Removal leaves nothing on the phone after a deletion, and needs no free space.
   const writeSubscription = (subscription: SubscriptionState): Promise<void> =>
-    restoreSubscription(subscription) === INITIAL_SUBSCRIPTION_STATE
-      ? record.removeValue()
-      : record.writeValue(subscription);
+    shouldPersistSubscription(subscription) ? record.writeValue(subscription) : record.removeValue();
 
   return createStore<PersistedMachineState>((set, get) => {
     const persistState = (): Promise<void> =>

@@ -28,7 +28,7 @@ interface SubscriptionStoreState {
   reportPhonePosition: (position: Position) => Promise<void>;
   /** Rechecks home and the permissions, repeats the PUT while warnings are on, and retries pending deletes. */
   synchronizeSubscription: () => Promise<void>;
-  /** Synchronizes now, and on each return to the foreground, token rotation and change of home. */
+  /** Synchronizes now, and on each return to the foreground, token rotation and change of home. Retries failures. */
   startSynchronization: () => Unsubscribe;
 }
 

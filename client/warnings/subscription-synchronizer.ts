@@ -1,9 +1,12 @@
 import type { Unsubscribe } from '@/client/app-lifecycle';
 import type { Position } from '@/domain/geo/position';
+import { SECOND_MS } from '@/domain/time';
 import { getHomeOffReason } from '@/domain/warnings/subscription-machine';
 
 import type { SubscriptionContext } from './subscription-context';
 import type { SubscriptionRequests } from './subscription-requests';
+
+const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
 /** Makes the backend and the location updates match the machine's state. Every method is idempotent. */
 interface SubscriptionSynchronizer {
@@ -48,9 +51,17 @@ export function createSubscriptionSynchronizer(
     await Promise.all([retryFailedWrite(), clearResolvedReason(), updateBackend()]);
   }
 
+  function retryFailedRequests(): void {
+    const { subscription } = machine.getState();
+    const hasUpdateFailed = subscription.phase === 'on' && subscription.hasUpdateFailed;
+    if (hasUpdateFailed || subscription.deviceIdsToDelete.length > 0) void updateBackend();
+  }
+
   function startSynchronization(): Unsubscribe {
+    const retryTimer = setInterval(retryFailedRequests, RETRY_INTERVAL_MS);
     const handleChange = (): void => void synchronizeSubscription();
     const unsubscribers = [
+      () => clearInterval(retryTimer),
       appLifecycle.onForegroundChange((isInForeground) => {
         if (isInForeground) handleChange();
       }),

@@ -93,11 +93,14 @@ export function reduceSubscription(state: SubscriptionState, event: Subscription
 
 /** The state in which a new process starts. An unfinished opt-in is abandoned. */
 export function restoreSubscription(storedState: SubscriptionState): SubscriptionState {
-  if (storedState.phase === 'on') return storedState;
-  if (storedState.phase !== 'off') return enterOffPhase(storedState, null);
+  const isUnfinished = storedState.phase === 'prompting' || storedState.phase === 'subscribing';
+  return isUnfinished ? enterOffPhase(storedState, null) : storedState;
+}
+
+/** False for a state that a new process need not know about. */
+export function shouldPersistSubscription(state: SubscriptionState): boolean {
   // The location task can detect a revoked permission while no screen is there to show the reason.
-  const keepsReason = storedState.reason === 'permission-revoked' || storedState.deviceIdsToDelete.length > 0;
-  return keepsReason ? storedState : INITIAL_SUBSCRIPTION_STATE;
+  return state.phase !== 'off' || state.deviceIdsToDelete.length > 0 || state.reason === 'permission-revoked';
 }
 
 export function isCurrentOptIn(state: SubscriptionState, deviceId: string): boolean {

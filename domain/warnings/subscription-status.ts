@@ -6,7 +6,7 @@ export type SubscriptionStatus =
   | { type: 'off'; reason: OffReason | null; isDeletionPending: boolean }
   | { type: 'turning-on' }
   /** `coveredLocation` is the last one that the backend confirmed, also if `hasUpdateFailed`. */
-  | { type: 'on'; coveredLocation: CoveredLocation; hasUpdateFailed: boolean }
+  | { type: 'on'; coveredLocation: CoveredLocation; shouldFollowPhone: boolean; hasUpdateFailed: boolean }
   | { type: 'turning-off' }
   /** The user turned warnings off and the backend has not confirmed the deletion. */
   | { type: 'deletion-pending' };
@@ -16,8 +16,10 @@ export function getSubscriptionStatus(state: SubscriptionState): SubscriptionSta
     case 'prompting':
     case 'subscribing':
       return { type: 'turning-on' };
-    case 'on':
-      return { type: 'on', coveredLocation: state.coveredLocation, hasUpdateFailed: state.hasUpdateFailed };
+    case 'on': {
+      const { coveredLocation, shouldFollowPhone, hasUpdateFailed } = state;
+      return { type: 'on', coveredLocation, shouldFollowPhone, hasUpdateFailed };
+    }
     case 'off': {
       const isDeletionPending = state.deviceIdsToDelete.length > 0;
       if (isDeletionPending && state.reason === 'deleted') {

@@ -17,6 +17,7 @@ test('following the phone subscribes its rounded position', async () => {
   expect(phone.getBackendPositions()).toEqual([[35.47, -97.52]]);
   expect(phone.getStatus()).toEqual({
     type: 'on',
+    shouldFollowPhone: true,
     coveredLocation: { source: 'phone', position: { lat: 35.47, lon: -97.52 } },
     hasUpdateFailed: false,
   });

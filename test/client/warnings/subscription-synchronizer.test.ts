@@ -142,6 +142,7 @@ describe('failed update', () => {
     await phone.backgroundLocation.movePhone(DALLAS);
     expect(phone.getStatus()).toEqual({
       type: 'on',
+      shouldFollowPhone: true,
       coveredLocation: { source: 'phone', position: { lat: 35.47, lon: -97.52 } },
       hasUpdateFailed: true,
     });
