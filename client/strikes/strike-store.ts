@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { findHotspot, type Hotspot } from '@/domain/strikes/hotspot';
+import { hasDataGap } from '@/domain/strikes/nearby-activity';
 import { MAX_STRIKE_AGE_MS, type Strike } from '@/domain/strikes/strike';
 import { mergeStrikes, selectStrikesSince } from '@/domain/strikes/strike-list';
 import type { Clock } from '@/domain/time';
@@ -37,7 +38,9 @@ export function createStrikeStore(clock: Clock): StrikeStore {
     },
     sampleScene: () => {
       const nowMs = clock.getNowMs();
-      const strikes = selectStrikesSince(get().latestScene.strikes, nowMs - MAX_STRIKE_AGE_MS);
+      // A time from the backend, so that a jump of the device's clock cannot remove current strikes.
+      const confirmedTimeMs = get().lastLiveMs ?? 0;
+      const strikes = selectStrikesSince(get().latestScene.strikes, confirmedTimeMs - MAX_STRIKE_AGE_MS);
       set(createSceneState({ strikes, nowMs }));
     },
   }));
@@ -48,9 +51,11 @@ export function findLoadedHotspot(state: StrikeState, excluded: Hotspot[] = []):
   return state.historyStatus === 'loading' ? null : findHotspot(state.latestScene, excluded);
 }
 
-export function isUpToDate({
-  feedStatus,
-  historyStatus,
-}: Pick<StrikeState, 'feedStatus' | 'historyStatus'>): boolean {
-  return feedStatus === 'live' && historyStatus !== 'loading';
+/** Only with `complete` does an absence of strikes mean that there was no lightning. */
+export type DataStatus = 'loading' | 'unreachable' | 'incomplete' | 'complete';
+
+export function getDataStatus({ feedStatus, historyStatus, sampledScene }: StrikeState): DataStatus {
+  if (feedStatus === 'reconnecting') return 'unreachable';
+  if (feedStatus === 'connecting' || historyStatus === 'loading') return 'loading';
+  return historyStatus === 'failed' || hasDataGap(sampledScene) ? 'incomplete' : 'complete';
 }

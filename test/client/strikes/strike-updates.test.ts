@@ -61,15 +61,27 @@ test('a strike in both the feed and the history is stored once', async () => {
   expect(countStrikes()).toBe(1);
 });
 
-test('a strike is removed after 60 minutes without any message', async () => {
+test('a strike is removed after 60 minutes', async () => {
   const { receiveStatus, countStrikes } = startUpdates({
     storedStrikes: [buildStrike({ ageMs: 59 * MINUTE_MS })],
   });
   await receiveStatus();
 
-  await vi.advanceTimersByTimeAsync(61_000);
+  vi.setSystemTime(Date.now() + 61_000);
+  await receiveStatus();
+  vi.advanceTimersByTime(1000);
 
   expect(countStrikes()).toBe(0);
+});
+
+test('a jump of the device clock removes no strike', async () => {
+  const { receiveStatus, countStrikes } = startUpdates({ storedStrikes: [buildStrike()] });
+  await receiveStatus();
+
+  vi.setSystemTime(Date.now() + 2 * HOUR_MS);
+  vi.advanceTimersByTime(1000);
+
+  expect(countStrikes()).toBe(1);
 });
 
 test('a backend whose upstream is down counts as reconnecting', () => {
