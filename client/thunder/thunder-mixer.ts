@@ -3,8 +3,6 @@ import type { Thunder } from '@/domain/thunder/thunder';
 import type { ThunderOutput, ThunderSound } from './thunder-output';
 
 const MAX_SOUND_COUNT = 4;
-/** The user asked for a preview, so it ranks as nearer than any strike and is never the sound dropped. */
-const PREVIEW_RANK_KM = -1;
 
 export interface ThunderMixer {
   scheduleThunder: (thunder: Thunder, delayMs: number) => void;
@@ -22,52 +20,61 @@ interface ThunderMixerDependencies {
   onSoundEnded: () => void;
 }
 
-/** When one more than MAX_SOUND_COUNT is due, the most distant is dropped. */
+interface ActiveSound {
+  sound: ThunderSound;
+  distanceKm: number;
+}
+
+/** When one more than MAX_SOUND_COUNT is due, the most distant strike's sound is dropped, never a preview. */
 export function createThunderMixer({
   thunderOutput,
   getVolume,
   onSoundEnded,
 }: ThunderMixerDependencies): ThunderMixer {
-  const rankKmBySound = new Map<ThunderSound, number>();
-  const fadingSounds = new Set<ThunderSound>();
+  const activeSounds = new Set<ActiveSound>();
+  const fadingSounds = new Set<ActiveSound>();
+  let preview: ActiveSound | undefined;
 
-  function stopSound(sound: ThunderSound): void {
-    rankKmBySound.delete(sound);
-    fadingSounds.add(sound);
-    sound.stopSound();
+  function startSound(thunder: Thunder, delayMs: number): ActiveSound {
+    const onEnded = (): void => {
+      activeSounds.delete(activeSound);
+      fadingSounds.delete(activeSound);
+      onSoundEnded();
+    };
+    const sound = thunderOutput.playThunder(thunder, { delayMs, volume: getVolume(), onEnded });
+    const activeSound = { sound, distanceKm: thunder.distanceKm };
+    activeSounds.add(activeSound);
+    return activeSound;
   }
 
-  function stopSoundWithRank(rankKm: number): void {
-    const sound = [...rankKmBySound.keys()].find((candidate) => rankKmBySound.get(candidate) === rankKm);
-    if (sound) stopSound(sound);
+  function stopSound(activeSound: ActiveSound): void {
+    if (!activeSounds.delete(activeSound)) return;
+    fadingSounds.add(activeSound);
+    activeSound.sound.stopSound();
   }
 
-  function playThunder(thunder: Thunder, delayMs: number, rankKm: number): void {
-    if (rankKmBySound.size === MAX_SOUND_COUNT) {
-      const farthestKm = Math.max(...rankKmBySound.values());
-      if (rankKm >= farthestKm) return;
-      stopSoundWithRank(farthestKm);
-    }
-    const sound = thunderOutput.playThunder(thunder, {
-      delayMs,
-      volume: getVolume(),
-      onEnded: () => {
-        rankKmBySound.delete(sound);
-        fadingSounds.delete(sound);
-        onSoundEnded();
-      },
-    });
-    rankKmBySound.set(sound, rankKm);
+  /** Returns undefined while there is capacity for another sound. */
+  function findSoundToDrop(): ActiveSound | undefined {
+    if (activeSounds.size < MAX_SOUND_COUNT) return undefined;
+    const strikeSounds = [...activeSounds].filter((activeSound) => activeSound !== preview);
+    return strikeSounds.sort((first, second) => second.distanceKm - first.distanceKm)[0];
   }
 
   return {
-    scheduleThunder: (thunder, delayMs) => playThunder(thunder, delayMs, thunder.distanceKm),
-    previewThunder: (thunder) => {
-      stopSoundWithRank(PREVIEW_RANK_KM);
-      playThunder(thunder, 0, PREVIEW_RANK_KM);
+    scheduleThunder: (thunder, delayMs) => {
+      const soundToDrop = findSoundToDrop();
+      if (soundToDrop && soundToDrop.distanceKm <= thunder.distanceKm) return;
+      if (soundToDrop) stopSound(soundToDrop);
+      startSound(thunder, delayMs);
     },
-    applyVolume: () => [...rankKmBySound.keys()].forEach((sound) => sound.setVolume(getVolume())),
-    stopSounds: () => [...rankKmBySound.keys()].forEach(stopSound),
-    isSilent: () => rankKmBySound.size === 0 && fadingSounds.size === 0,
+    previewThunder: (thunder) => {
+      if (preview) stopSound(preview);
+      const soundToDrop = findSoundToDrop();
+      if (soundToDrop) stopSound(soundToDrop);
+      preview = startSound(thunder, 0);
+    },
+    applyVolume: () => activeSounds.forEach(({ sound }) => sound.setVolume(getVolume())),
+    stopSounds: () => activeSounds.forEach(stopSound),
+    isSilent: () => activeSounds.size === 0 && fadingSounds.size === 0,
   };
 }

@@ -19,16 +19,16 @@ interface ThunderSchedulerDependencies {
   getStrikes: () => StrikeList;
 }
 
-/** Schedules each strike's thunder once, for the instant at which its ring reaches `listener`. */
+/** Schedules each strike's thunder once, for the instant at which its ring reaches `observer`. */
 export function startThunderScheduler(
-  listener: Position,
+  observer: Position,
   { clock, player, getStrikes }: ThunderSchedulerDependencies,
 ): Unsubscribe {
   const scheduledStrikes = new WeakSet<Strike>();
 
   function scheduleDueThunder(): void {
     const nowMs = clock.getNowMs();
-    const pendingStrikes = findPendingThunder(getStrikes(), listener, nowMs);
+    const pendingStrikes = findPendingThunder(getStrikes(), observer, nowMs);
     const isOutputRunning = player.prepareOutput(pendingStrikes.length > 0);
     if (!isOutputRunning) return;
 

@@ -17,11 +17,11 @@ interface ThunderState {
   /** Always false on iOS, which applies the silent switch itself and does not report it. */
   isPhoneMuted: boolean;
   /** Where thunder is heard instead of at home. */
-  listenerOverride: Position | null;
-  setListenerOverride: (position: Position | null) => void;
+  observerOverride: Position | null;
+  setObserverOverride: (position: Position | null) => void;
   /** Replaces the sound of the previous call. Does nothing while sound is off or the phone is muted. */
   playThunderNow: (thunder: Thunder) => void;
-  /** Plays each strike's thunder as it reaches the listener, until the returned function is called. */
+  /** Plays each strike's thunder as it reaches the observer, until the returned function is called. */
   startPlayback: () => Unsubscribe;
 }
 
@@ -45,8 +45,8 @@ export function createThunderStore(dependencies: ThunderStoreDependencies): Thun
 
   const store = createStore<ThunderState>((set) => ({
     isPhoneMuted: false,
-    listenerOverride: null,
-    setListenerOverride: (listenerOverride) => set({ listenerOverride }),
+    observerOverride: null,
+    setObserverOverride: (observerOverride) => set({ observerOverride }),
     playThunderNow: (thunder) => {
       if (isSoundAllowed()) player.previewThunder(thunder);
     },
@@ -58,37 +58,37 @@ export function createThunderStore(dependencies: ThunderStoreDependencies): Thun
     return soundOn && !store.getState().isPhoneMuted && appLifecycle.isInForeground();
   }
 
-  function getActiveListener(): Position | null {
+  function getActiveObserver(): Position | null {
     if (!isSoundAllowed()) return null;
-    return store.getState().listenerOverride ?? homeStore.getState().home;
+    return store.getState().observerOverride ?? homeStore.getState().home;
   }
 
   function startPlayback(): Unsubscribe {
-    let currentListener: Position | null = null;
+    let currentObserver: Position | null = null;
     let stopScheduler: Unsubscribe | null = null;
 
-    function switchListener(listener: Position | null): void {
-      if (listener === currentListener) return;
-      currentListener = listener;
+    function switchObserver(observer: Position | null): void {
+      if (observer === currentObserver) return;
+      currentObserver = observer;
       stopScheduler?.();
       player.stopSounds();
-      stopScheduler = listener && startThunderScheduler(listener, { clock, player, getStrikes });
+      stopScheduler = observer && startThunderScheduler(observer, { clock, player, getStrikes });
     }
 
-    const updateListener = (): void => switchListener(getActiveListener());
+    const updateObserver = (): void => switchObserver(getActiveObserver());
     const subscriptions = [
-      store.subscribe(updateListener),
-      homeStore.subscribe(updateListener),
-      settingsStore.subscribe(updateListener),
+      store.subscribe(updateObserver),
+      homeStore.subscribe(updateObserver),
+      settingsStore.subscribe(updateObserver),
       settingsStore.subscribe(player.applyVolume),
-      appLifecycle.onForegroundChange(updateListener),
+      appLifecycle.onForegroundChange(updateObserver),
       ringer.watchMuted((isPhoneMuted) => store.setState({ isPhoneMuted })),
     ];
-    updateListener();
+    updateObserver();
 
     return () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      switchListener(null);
+      switchObserver(null);
     };
   }
 

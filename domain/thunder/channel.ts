@@ -11,10 +11,10 @@ const MEAN_DIRECTION_WEIGHT = 0.12;
 const MAX_DEVIATION = 0.5;
 /** A segment radiates half its peak energy at this cosine between its axis and the line of sight. */
 const HALF_POWER_COSINE = 0.25;
-/** Branches lead away from the listener to within this angle, because no sound may precede the ring. */
+/** Branches lead away from the observer to within this angle, because no sound may precede the ring. */
 const MAX_BRANCH_ANGLE_RADIANS = 1.1;
 
-/** In km from the listener: x toward the strike, y across the line of sight, z up. */
+/** In km from the observer: x toward the strike, y across the line of sight, z up. */
 interface Vector {
   x: number;
   y: number;

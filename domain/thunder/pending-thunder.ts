@@ -7,10 +7,10 @@ import { computeThunderTimeMs, MAX_AUDIBLE_DISTANCE_KM, SPEED_OF_SOUND_KM_PER_SE
 
 const MAX_TRAVEL_TIME_MS = (MAX_AUDIBLE_DISTANCE_KM / SPEED_OF_SOUND_KM_PER_SECOND) * SECOND_MS;
 
-/** The audible strikes whose thunder has yet to reach `listener`, oldest first. */
-export function findPendingThunder(strikes: StrikeList, listener: Position, nowMs: number): RelativeStrike[] {
+/** The audible strikes whose thunder has yet to reach `observer`, oldest first. */
+export function findPendingThunder(strikes: StrikeList, observer: Position, nowMs: number): RelativeStrike[] {
   const recentStrikes = selectStrikesSince(strikes, nowMs - MAX_TRAVEL_TIME_MS);
-  return findStrikesNear(recentStrikes, listener, MAX_AUDIBLE_DISTANCE_KM).filter(
+  return findStrikesNear(recentStrikes, observer, MAX_AUDIBLE_DISTANCE_KM).filter(
     (strike) => computeThunderTimeMs(strike) >= nowMs,
   );
 }

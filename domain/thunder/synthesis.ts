@@ -49,7 +49,7 @@ function createLayer(band: Band, arrivals: Arrival[], pan: number, random: Rando
   };
 }
 
-/** The layers of one sound, which all start together. The listener faces north, as the map does. */
+/** The layers of one sound, which all start together. The observer faces north, as the map does. */
 export function synthesizeThunder(thunder: Thunder): ThunderLayer[] {
   const random = createRandomGenerator(thunder.seed);
   const distanceKm = Math.max(thunder.distanceKm, MIN_DISTANCE_KM);

@@ -19,7 +19,7 @@ const SILENCING_CHANGES: [string, PlaybackChange][] = [
 const LISTENER_CHANGES: [string, PlaybackChange][] = [
   ['moving home 200 km', ({ homeStore }) => homeStore.getState().saveHome(DISTANT_POSITION, 'Demopolis')],
   ['deleting home', ({ homeStore }) => homeStore.getState().deleteHome()],
-  ['listening elsewhere', ({ store }) => store.getState().setListenerOverride(DISTANT_POSITION)],
+  ['listening elsewhere', ({ store }) => store.getState().setObserverOverride(DISTANT_POSITION)],
   ['stopping playback', ({ stopPlayback }) => stopPlayback()],
 ];
 
@@ -67,16 +67,16 @@ test('thunder is timed for the listener override', async () => {
   const { sounds, store } = await startThunderPlayback([
     buildStrike({ origin: DISTANT_POSITION, distanceKm: 3.43 }),
   ]);
-  store.getState().setListenerOverride(DISTANT_POSITION);
+  store.getState().setObserverOverride(DISTANT_POSITION);
   await vi.advanceTimersByTimeAsync(11_000);
   expect(sounds).toMatchObject([{ startMs: 10_000 }]);
 });
 
 test('clearing the listener override returns the listener to home', async () => {
   const { sounds, store } = await startThunderPlayback([buildDueStrike({ dueMs: 5000 })]);
-  store.getState().setListenerOverride(DISTANT_POSITION);
+  store.getState().setObserverOverride(DISTANT_POSITION);
   await vi.advanceTimersByTimeAsync(2000);
-  store.getState().setListenerOverride(null);
+  store.getState().setObserverOverride(null);
   await vi.advanceTimersByTimeAsync(4000);
   expect(sounds).toMatchObject([{ startMs: 5000 }]);
 });
