@@ -34,6 +34,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  maxWorkers: 2,
   // With an empty cache, the routes are transformed inside the first test.
   testTimeout: 120_000,
 };

@@ -1,15 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useNowMs } from '@/components/app-context';
+import { useStores } from '@/components/app-context';
 import { MapScreen } from '@/components/map/map-screen';
 import { UnusableLinkRedirect } from '@/components/share/unusable-link-redirect';
 import { parseShareLink } from '@/domain/share/share-link';
-import { MINUTE_MS } from '@/domain/time';
 
 export default function StormRoute(): ReactElement {
   const parameters = useLocalSearchParams();
-  const link = parseShareLink(parameters, useNowMs(MINUTE_MS));
+  const link = parseShareLink(parameters, useStores().clock.getNowMs());
   if (link.status === 'unusable') return <UnusableLinkRedirect />;
   // A second link can open while this route is showing.
   return <MapScreen key={JSON.stringify(parameters)} start={link} />;

@@ -67,6 +67,11 @@ export function startStores(stores: Stores, services: Services): Unsubscribe {
     thunderStore.getState().startPlayback(),
     subscriptionStore.getState().startSynchronization(),
     services.appLifecycle.onForegroundChange((isInForeground) => focusManager.setFocused(isInForeground)),
+    subscriptionStore.subscribe(({ status }, previous) => {
+      if (previous.status.type !== 'on' || status.type !== 'off' || status.reason !== 'permission-revoked')
+        return;
+      stores.toastStore.getState().showToast('Storm warnings are off because notifications are blocked.');
+    }),
     // The feed is the first to notice that the backend is reachable again.
     strikeStore.subscribe((state, previous) => {
       const hasReconnected =

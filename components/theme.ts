@@ -99,8 +99,10 @@ export const sizes = {
   iconHero: 32,
   iconStroke: 1.75,
   thumb: 26,
-  slider: 150,
+  minSlider: 100,
+  maxSlider: 150,
   histogram: 164,
+  compactHistogram: 120,
   /** A shorter backdrop is omitted. */
   minBackdrop: 120,
   toolbar: 64,

@@ -23,7 +23,10 @@ export interface RainSource {
   fetchRainForecast: (roundedPosition: Position) => Promise<RainForecast>;
 }
 
-/** True if the backend has used up its provider's rate limit or quota. */
+/** True if the backend has used up its provider's quota, or this phone its share of it. */
 export function isProviderLimitError(error: unknown): boolean {
-  return error instanceof BackendError && error.code === 'provider-limit-reached';
+  return (
+    error instanceof BackendError &&
+    (error.code === 'provider-limit-reached' || error.code === 'rate-limited')
+  );
 }

@@ -24,14 +24,13 @@ interface PlaceSearchProps {
 }
 
 function LocationRow({ onFound }: { onFound: (pin: Pin) => void }): ReactElement {
-  const [detail, setDetail] = useState('Or type the name of your town');
-  const { isLocating, locateDevice } = useDeviceLocation({ onFound, onFailure: setDetail });
+  const { isLocating, failureMessage, locateDevice } = useDeviceLocation(onFound);
   return (
     <PressableRow
       glyph={LocateFixed}
       color="accent"
       title="Use my location"
-      detail={detail}
+      detail={failureMessage ?? 'Or type the name of your town'}
       accessory={isLocating && <Spinner />}
       isDisabled={isLocating}
       onPress={locateDevice}

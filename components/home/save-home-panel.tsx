@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import LocateOff from 'lucide-react-native/icons/locate-off';
@@ -9,6 +8,7 @@ import { useStore } from 'zustand';
 import { useServices, useStores } from '@/components/app-context';
 import { spacing } from '@/components/theme';
 import { Button } from '@/components/ui/button';
+import { navigateToStart } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/notice';
 import { Column } from '@/components/ui/stack';
 import { surfaces } from '@/components/ui/surfaces';
@@ -30,10 +30,7 @@ export function SaveHomePanel({ pin }: { pin: Pin }): ReactElement {
     homeStore
       .getState()
       .saveHome(pin, label)
-      .then(
-        () => router.dismissTo('/'),
-        () => setHasSaveFailed(true),
-      );
+      .then(navigateToStart, () => setHasSaveFailed(true));
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { useHome } from '@/components/app-context';
@@ -19,6 +19,8 @@ import { SaveHomePanel } from './save-home-panel';
 
 const NORTH_AMERICA_CAMERA: Camera = { lat: 39, lon: -96, zoom: MIN_ZOOM };
 const PIN_ZOOM = 10.5;
+/** The map extends this far above the screen, which lifts its centre clear of the panel. */
+const MAP_OVERHANG_DP = 120;
 
 function createPinCamera({ lat, lon }: Pin): Camera {
   return { lat, lon, zoom: PIN_ZOOM };
@@ -26,7 +28,8 @@ function createPinCamera({ lat, lon }: Pin): Camera {
 
 function HomePicker({ initialPin, size }: { initialPin: Pin | null; size: Size }): ReactElement {
   const { paddingTop, paddingBottom } = useScreenPadding();
-  const camera = useMapCamera(initialPin ? createPinCamera(initialPin) : NORTH_AMERICA_CAMERA, size);
+  const mapSize = useMemo(() => ({ ...size, height: size.height + MAP_OVERHANG_DP }), [size]);
+  const camera = useMapCamera(initialPin ? createPinCamera(initialPin) : NORTH_AMERICA_CAMERA, mapSize);
   const [pin, setPin] = useState(initialPin);
   const [isSearching, setIsSearching] = useState(initialPin === null);
   const [panelHeight, setPanelHeight] = useState(0);
@@ -44,15 +47,17 @@ function HomePicker({ initialPin, size }: { initialPin: Pin | null; size: Size }
 
   return (
     <>
-      <MapSurface
-        camera={camera}
-        summary="Map. Tap it to place the home pin."
-        logoInset={Math.max(panelHeight, paddingBottom)}
-        // A tap that closes the search leaves an existing pin where it is.
-        onPress={(position) => placePin(isSearching && pin ? pin : position)}
-      >
-        {pin && <DraggablePin camera={camera} position={pin} onDrop={placePin} />}
-      </MapSurface>
+      <View style={styles.map}>
+        <MapSurface
+          camera={camera}
+          summary="Map. Tap it to place the home pin."
+          logoInset={Math.max(panelHeight, paddingBottom)}
+          // A tap that closes the search leaves an existing pin where it is.
+          onPress={(position) => placePin(isSearching && pin ? pin : position)}
+        >
+          {pin && <DraggablePin camera={camera} position={pin} onDrop={placePin} />}
+        </MapSurface>
+      </View>
       <EdgeFade edge="top" height={paddingTop} />
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         <View style={[styles.overlay, styles.searchArea, { paddingTop }]}>
@@ -83,6 +88,7 @@ export function SetHomeScreen({ initialPin }: { initialPin?: Pin }): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  map: { ...StyleSheet.absoluteFill, top: -MAP_OVERHANG_DP },
   overlay: { flex: 1, pointerEvents: 'box-none' },
   searchArea: { padding: spacing.lg },
 });

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 
 import { useServices } from '@/components/app-context';
 
@@ -9,25 +10,37 @@ const FAILURE_MESSAGES = {
   unavailable: 'Couldn’t find your location. You can search for your town instead.',
 };
 
-interface DeviceLocationHandlers {
-  onFound: (pin: Pin) => void;
-  onFailure: (message: string) => void;
+interface DeviceLocation {
+  isLocating: boolean;
+  failureMessage: string | null;
+  locateDevice: () => void;
 }
 
-export function useDeviceLocation({ onFound, onFailure }: DeviceLocationHandlers): {
-  isLocating: boolean;
-  locateDevice: () => void;
-} {
+/** A location can take many seconds. It is discarded if the user has continued in another way by then. */
+export function useDeviceLocation(onFound: (pin: Pin) => void): DeviceLocation {
   const { locationService } = useServices();
   const [isLocating, setIsLocating] = useState(false);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const isVisible = useRef(true);
+
+  useFocusEffect(
+    useCallback(() => {
+      isVisible.current = true;
+      return () => {
+        isVisible.current = false;
+      };
+    }, []),
+  );
 
   async function locateDevice(): Promise<void> {
     setIsLocating(true);
     const result = await locationService.getCurrentLocation();
     setIsLocating(false);
-    if (result.status === 'found') onFound({ ...result.position, isApproximate: result.isApproximate });
-    else onFailure(FAILURE_MESSAGES[result.status]);
+    setFailureMessage(result.status === 'found' ? null : FAILURE_MESSAGES[result.status]);
+    if (result.status === 'found' && isVisible.current) {
+      onFound({ ...result.position, isApproximate: result.isApproximate });
+    }
   }
 
-  return { isLocating, locateDevice: () => void locateDevice() };
+  return { isLocating, failureMessage, locateDevice: () => void locateDevice() };
 }

@@ -5,7 +5,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import Lock from 'lucide-react-native/icons/lock';
 import Search from 'lucide-react-native/icons/search';
 import Zap from 'lucide-react-native/icons/zap';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '@/components/theme';
@@ -29,12 +29,9 @@ const FEATURES = [
 
 export function WelcomeScreen(): ReactElement {
   const { paddingTop, paddingBottom } = useScreenPadding();
-  const [failureMessage, setFailureMessage] = useState<string | null>(null);
-  const { isLocating, locateDevice } = useDeviceLocation({
-    onFound: ({ lat, lon, isApproximate }) =>
-      router.navigate({ pathname: '/set-home', params: { lat, lon, isApproximate: String(isApproximate) } }),
-    onFailure: setFailureMessage,
-  });
+  const { isLocating, failureMessage, locateDevice } = useDeviceLocation(({ lat, lon, isApproximate }) =>
+    router.navigate({ pathname: '/set-home', params: { lat, lon, isApproximate: String(isApproximate) } }),
+  );
 
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>

@@ -20,11 +20,7 @@ export function SoundSwitchRow(): ReactElement {
     <SwitchRow
       glyph={AudioLines}
       title="Thunder sound"
-      detail={
-        settings.soundOn && isPhoneMuted
-          ? 'Your phone is muted right now'
-          : 'Plays unless your phone is muted'
-      }
+      detail={settings.soundOn && isPhoneMuted ? 'Your phone is muted' : 'Follows silent mode'}
       isOn={settings.soundOn}
       onChange={(soundOn) => updateSettings({ soundOn })}
     />

@@ -4,8 +4,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, spacing } from '@/components/theme';
 import { Text } from '@/components/ui/text';
 
-/** The non-breaking characters keep the licence on one line. */
-export const STRIKE_CREDIT = 'Blitzortung.org · CC\u00A0BY\u2011SA\u00A04.0';
+export const STRIKE_CREDIT_LINES = ['Blitzortung.org', 'CC BY-SA 4.0'];
+export const STRIKE_CREDIT = STRIKE_CREDIT_LINES.join(' · ');
 
 /** Data credits on a backing that keeps them legible over a storm. */
 export function MapCredits({

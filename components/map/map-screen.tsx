@@ -39,7 +39,7 @@ type OpenSheet =
 function SizedMapScreen({ start, size }: { start: MapStart; size: Size }): ReactElement {
   const home = useHome();
   const { settings } = useSettings();
-  const observer = useStore(useStores().thunderStore, (state) => state.listenerOverride) ?? home;
+  const observer = useStore(useStores().thunderStore, (state) => state.observerOverride) ?? home;
   const logoInset = useLogoInset();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const selection = sheet?.name === 'strike' ? sheet : null;
@@ -52,7 +52,7 @@ function SizedMapScreen({ start, size }: { start: MapStart; size: Size }): React
   const scene = useMapScene(controls.mode.type === 'shared' ? controls.mode.fixedTimeMs : null);
 
   // Radar, wind and warnings describe the present, so a past scene is drawn without them.
-  const isLive = scene.status === 'live';
+  const { isLive } = scene;
   const radar = useRadar(camera.idleViewport, isLive && settings.radarOn);
   const wind = useWind(camera, isLive && settings.windOn);
   const warnings = useActiveWarnings();
@@ -100,6 +100,16 @@ function SizedMapScreen({ start, size }: { start: MapStart; size: Size }): React
     <SheetAvoidingView
       height={size.height}
       focusFraction={selection?.focusFraction}
+      fixedContent={
+        <MapHud
+          camera={camera}
+          controls={controls}
+          scene={scene}
+          radarFrame={radar.layer?.frame}
+          isSheetOpen={sheet !== null}
+          onOpenSheet={(name) => (name === 'share' ? openShareSheet() : setSheet({ name }))}
+        />
+      }
       sheet={sheet && renderSheet(sheet)}
       isSheetModal={sheet?.name === 'share'}
     >
@@ -121,15 +131,6 @@ function SizedMapScreen({ start, size }: { start: MapStart; size: Size }): React
           warnings={isLive ? warnings : undefined}
         />
       </MapSurface>
-      {!sheet && (
-        <MapHud
-          camera={camera}
-          controls={controls}
-          scene={scene}
-          radarFrame={radar.layer?.frame}
-          onOpenSheet={(name) => (name === 'share' ? openShareSheet() : setSheet({ name }))}
-        />
-      )}
     </SheetAvoidingView>
   );
 }

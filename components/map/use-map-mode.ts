@@ -54,20 +54,22 @@ export function useMapMode(start: MapStart, { size, flyToCamera }: MapCamera): M
     });
   }, [mode.type, strikeStore, showStorm]);
 
-  // "Listen here" applies to one storm.
-  useEffect(() => () => thunderStore.getState().setListenerOverride(null), [mode, thunderStore]);
+  // "Listen here" applies to one storm, so it ends with each new mode and each new map screen.
+  useEffect(() => thunderStore.getState().setObserverOverride(null), [mode, thunderStore]);
 
-  function showStormExcept(previousHotspots: Hotspot[]): void {
-    const hotspot = findLoadedHotspot(strikeStore.getState(), previousHotspots);
-    if (hotspot) showStorm(hotspot, previousHotspots);
-    else if (previousHotspots.length > 0) showStormExcept([]);
+  function showNextStorm(): void {
+    const shownHotspots = mode.type === 'hotspot' ? [...mode.previousHotspots, mode.hotspot] : [];
+    const nextHotspot = findLoadedHotspot(strikeStore.getState(), shownHotspots);
+    if (nextHotspot) return showStorm(nextHotspot, shownHotspots);
+    // After the last storm, the sequence starts again.
+    const firstHotspot = findLoadedHotspot(strikeStore.getState());
+    if (firstHotspot) showStorm(firstHotspot, []);
     else setMode({ type: 'searching' });
   }
 
   return {
     mode,
-    showNextStorm: () =>
-      showStormExcept(mode.type === 'hotspot' ? [...mode.previousHotspots, mode.hotspot] : []),
+    showNextStorm,
     showHome: () => {
       if (start.status !== 'home') return navigateToStart();
       setMode({ type: 'home' });

@@ -53,9 +53,11 @@ function useRainForecast(home: Position | null): UseQueryResult<RainForecast> {
 export function RainSheet({ onClose }: { onClose: () => void }): ReactElement {
   const home = useHome();
   const nowMs = useNowMs(MINUTE_MS);
-  const { data: forecast, error, isFetching, refetch } = useRainForecast(home);
+  const { data: forecast, error, isFetching, isStale, refetch } = useRainForecast(home);
   const [touchedMinute, setTouchedMinute] = useState<RainMinute>();
-  const minutes = forecast?.status === 'available' ? forecast.minutes : [];
+  // An outdated forecast is hidden while its replacement loads or has failed.
+  const isOutdated = isStale && (isFetching || error !== null);
+  const minutes = forecast?.status === 'available' && !isOutdated ? forecast.minutes : [];
   const summary = summarizeRain(minutes, nowMs);
   const sheetProps = { overline: 'Next hour at home', onClose };
 

@@ -24,12 +24,12 @@ export function describeRain(summary: RainSummary): { title: string; detail: str
       return { title: 'No rain expected', detail: 'It should stay dry for the next hour.' };
     case 'starting':
       return {
-        title: `Rain starting in ${summary.minutesUntilStart} min`,
+        title: `Rain starting in ${summary.minutesUntilStart}\u00A0min`,
         detail: describePeak(summary.peak),
       };
     case 'stopping':
       return {
-        title: `Rain stopping in ${summary.minutesUntilStop} min`,
+        title: `Rain stopping in ${summary.minutesUntilStop}\u00A0min`,
         detail: describePeak(summary.peak),
       };
     case 'continuous':

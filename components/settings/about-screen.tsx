@@ -33,7 +33,7 @@ const PRIVACY_FACTS = [
     glyph: House,
     title: 'Your home stays on this phone',
     detail:
-      'It’s left out of backups and of everything you share. Street search, if you use it, sends what you typed to Apple or Google.',
+      'It’s left out of backups, and a view you share shows only your general area. Street search, if you use it, sends what you typed to Apple or Google.',
   },
   {
     glyph: BellRing,
@@ -45,7 +45,7 @@ const PRIVACY_FACTS = [
     glyph: Droplet,
     title: 'Rain, radar and wind',
     detail:
-      'A rain forecast is requested for your part of town, and radar and wind for the region in view. We don’t log these requests.',
+      'Our server asks Pirate Weather for rain in your part of town. Radar and wind are loaded by region. We don’t log these requests.',
   },
   {
     glyph: MapIcon,

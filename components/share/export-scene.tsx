@@ -16,6 +16,7 @@ import { formatStrikeCount } from '@/domain/format/count';
 import { formatDateTime } from '@/domain/format/time';
 import type { Camera, Viewport } from '@/domain/geo/camera';
 import { buildHistogram } from '@/domain/strikes/histogram';
+import { hasDataGap } from '@/domain/strikes/nearby-activity';
 
 /** The strip is laid out at this size and then scaled, so that an export looks the same from every phone. */
 const STRIP_WIDTH = 380;
@@ -31,7 +32,7 @@ function LogoStrip({ sceneStore, viewport }: { sceneStore: SceneStore; viewport:
         <Row isSpread>
           <Text variant="smallFigure">Afterflash</Text>
           <Text variant="smallFigure" color="bolt">
-            {formatStrikeCount(strikeCount)}
+            {strikeCount === 0 && hasDataGap(scene) ? 'No strike data' : formatStrikeCount(strikeCount)}
           </Text>
         </Row>
         <Row isSpread>

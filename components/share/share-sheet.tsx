@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -40,8 +41,8 @@ export function ShareSheet({ camera, scene, radar, screenSize, onClose }: ShareS
   const captureRef = useRef<CaptureHandle>(null);
   const [sceneStore] = useState(() => createFixedSceneStore(scene));
 
-  // Closing the sheet discards an export in progress.
-  useEffect(() => cancelExport, [cancelExport]);
+  // An export is discarded when the sheet closes, or when a notification or link opens a screen above it.
+  useFocusEffect(useCallback(() => cancelExport, [cancelExport]));
 
   // A capture needs the whole square on screen, so the sheet must not have to scroll.
   const availableHeight = screenSize.height - paddingTop - paddingBottom - RESERVED_HEIGHT;

@@ -15,6 +15,8 @@ interface SheetAvoidingViewProps {
   height: number;
   /** The height in the view, from 0 at the top to 1 at the bottom, that must stay visible above the sheet. */
   focusFraction?: number;
+  /** Stays in position, above the children and below the sheet. */
+  fixedContent: ReactNode;
   sheet: ReactNode;
   isSheetModal: boolean;
   children: ReactNode;
@@ -24,6 +26,7 @@ interface SheetAvoidingViewProps {
 export function SheetAvoidingView({
   height,
   focusFraction = 0.5,
+  fixedContent,
   sheet,
   isSheetModal,
   children,
@@ -41,6 +44,7 @@ export function SheetAvoidingView({
         {children}
       </Animated.View>
       <EdgeFade edge="top" height={paddingTop} />
+      {fixedContent}
       <SheetTopContext value={sheetTop}>{sheet}</SheetTopContext>
     </>
   );

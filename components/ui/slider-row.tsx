@@ -37,5 +37,5 @@ export function SliderRow({ glyph, title, value, onChange }: SliderRowProps): Re
 }
 
 const styles = StyleSheet.create({
-  slider: { flexGrow: 0, width: sizes.slider, height: sizes.touchTarget },
+  slider: { flexGrow: 1, flexBasis: sizes.minSlider, maxWidth: sizes.maxSlider, height: sizes.touchTarget },
 });

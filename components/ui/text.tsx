@@ -4,7 +4,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { colors, typography, type ColorName } from '@/components/theme';
 
 /** Titles are large already, so they stop growing at this size. */
-const MAX_SCALED_FONT_SIZE = 42;
+const MAX_SCALED_FONT_SIZE = 38;
 
 /** The largest system text scale that a subtree follows. Content that cannot scroll lowers it. */
 export const MaxTextScaleContext = createContext(2);

@@ -22,9 +22,9 @@ const OFF_TEXTS: Record<OffReason, SubscriptionTexts> = {
     explanation: 'Allow notifications for Afterflash in your phone’s settings, then turn this on again.',
   },
   'permission-revoked': {
-    summary: 'Off · notifications not allowed',
+    summary: 'Off · notifications were blocked',
     explanation:
-      'Warnings turned off because notifications for Afterflash were switched off in your phone’s settings.',
+      'Warnings turned off when notifications were blocked in your phone’s settings. Allow them there, then turn this on again.',
   },
   'push-unavailable': {
     summary: 'Couldn’t turn on',

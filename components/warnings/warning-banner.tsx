@@ -42,7 +42,7 @@ export function WarningButton({
         <Text variant="bodyStrong">{getWarningTitle(warning)}</Text>
         <Text variant="caption" color={text}>
           Until {formatClockTime(Date.parse(warning.expires))}
-          {otherCount > 0 && ` · ${otherCount} more in effect`}
+          {otherCount > 0 && ` · ${otherCount} more`}
         </Text>
       </Column>
       <Icon glyph={ChevronRight} color="text" />

@@ -1,30 +1,32 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Clock from 'lucide-react-native/icons/clock';
+import Info from 'lucide-react-native/icons/info';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useNowMs } from '@/components/app-context';
 import { HeaderMap } from '@/components/map/header-map';
-import { colors, radii, sizes, spacing, warningColors } from '@/components/theme';
+import { spacing } from '@/components/theme';
 import { IconButton } from '@/components/ui/button';
 import { EdgeFade } from '@/components/ui/edge-fade';
-import { Icon } from '@/components/ui/icon';
 import { ListRow, ListSection } from '@/components/ui/list';
 import { MeasuredView } from '@/components/ui/measured-view';
 import { navigateBack } from '@/components/ui/navigation';
-import { Column, Row } from '@/components/ui/stack';
+import { Notice } from '@/components/ui/notice';
+import { Column } from '@/components/ui/stack';
 import { surfaces } from '@/components/ui/surfaces';
 import { Text } from '@/components/ui/text';
 import { useScreenPadding } from '@/components/ui/use-screen-padding';
 import { formatClockTime, formatDateTime } from '@/domain/format/time';
 import { MINUTE_MS } from '@/domain/time';
-import { getWarningTitle, isWarningExpired, type Warning } from '@/domain/warnings/warning';
+import { getWarningTitle, type Warning } from '@/domain/warnings/warning';
 import { computeWarningCamera } from '@/domain/warnings/warning-camera';
+import { getWarningStatus } from '@/domain/warnings/warning-status';
 
-import { useLocalWarnings } from './use-active-warnings';
+import { useLocalWarnings, useWarningList } from './use-active-warnings';
 import { WarningButton } from './warning-banner';
-import { WARNING_GLYPHS } from './warning-glyphs';
+import { WarningStatusPill } from './warning-status-pill';
 import { WarningDescription, WarningInstruction } from './warning-text';
 
 function AreaMap({ warning }: { warning: Warning }): ReactElement {
@@ -47,22 +49,6 @@ function AreaMap({ warning }: { warning: Warning }): ReactElement {
   );
 }
 
-function StatusPill({ warning, nowMs }: { warning: Warning; nowMs: number }): ReactElement {
-  const isExpired = isWarningExpired(warning, nowMs);
-  const { surface, text } = isExpired
-    ? ({ surface: colors.raised, text: 'textSecondary' } as const)
-    : warningColors[warning.event];
-  const remainingMinutes = Math.ceil((Date.parse(warning.expires) - nowMs) / MINUTE_MS);
-  return (
-    <Row gap="sm" style={[styles.pill, { backgroundColor: surface }]}>
-      <Icon glyph={isExpired ? Clock : WARNING_GLYPHS[warning.event]} color={text} size={sizes.iconSmall} />
-      <Text variant="captionStrong" color={text}>
-        {isExpired ? 'Expired' : `In effect · ${remainingMinutes} min left`}
-      </Text>
-    </Row>
-  );
-}
-
 function OtherWarnings({ eventKey }: { eventKey: string }): ReactElement | null {
   const others = useLocalWarnings().filter((warning) => warning.eventKey !== eventKey);
   if (others.length === 0) return null;
@@ -81,7 +67,10 @@ function OtherWarnings({ eventKey }: { eventKey: string }): ReactElement | null 
 export function WarningDetail({ warning }: { warning: Warning }): ReactElement {
   const { paddingTop, paddingBottom } = useScreenPadding();
   const nowMs = useNowMs(MINUTE_MS);
-  const isExpired = isWarningExpired(warning, nowMs);
+  const { data: list = null, isSuccess, isFetchedAfterMount } = useWarningList();
+  // A list from before this screen opened can be older than the notification that opened it.
+  const status = getWarningStatus(warning, isSuccess && isFetchedAfterMount ? list : null, nowMs);
+  const isExpired = status === 'expired';
   const expiresMs = Date.parse(warning.expires);
 
   return (
@@ -93,12 +82,18 @@ export function WarningDetail({ warning }: { warning: Warning }): ReactElement {
         </View>
         <Column gap="lg" style={[styles.content, { paddingBottom }]}>
           <Column gap="sm">
-            <StatusPill warning={warning} nowMs={nowMs} />
+            <WarningStatusPill warning={warning} status={status} nowMs={nowMs} />
             <Text variant="figure" role="heading">
               {getWarningTitle(warning)}
             </Text>
             <Text color="textMuted">{warning.headline}</Text>
           </Column>
+          {status === 'unlisted' && (
+            <Notice
+              glyph={Info}
+              message="This warning may have been cancelled or replaced. That doesn’t mean the danger has passed."
+            />
+          )}
           {!isExpired && warning.instruction !== '' && <WarningInstruction warning={warning} />}
           <ListSection>
             <ListRow glyph={MapIcon} title={warning.areaDesc} detail="Area" />
@@ -124,11 +119,4 @@ const styles = StyleSheet.create({
   backButton: { position: 'absolute', left: spacing.lg },
   map: { aspectRatio: 1.3 },
   content: { paddingHorizontal: spacing.xl },
-  pill: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs + spacing.xxs,
-    borderRadius: radii.card,
-  },
 });

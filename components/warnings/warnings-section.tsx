@@ -110,7 +110,7 @@ export function WarningsSection({ onRequestOptIn }: { onRequestOptIn: () => void
         <SwitchRow
           glyph={Navigation}
           title="Follow this phone"
-          isOn={status.coveredLocation.source === 'phone' || status.coveredLocation.reason !== 'chosen'}
+          isOn={status.shouldFollowPhone}
           onChange={(shouldFollowPhone) => void setShouldFollowPhone(shouldFollowPhone)}
         />
       )}

@@ -1,32 +1,21 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 
-// Constructing a formatter is slow on Hermes, so each is constructed once. They use the phone's locale and time zone.
-const clockTimeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
-const preciseTimeFormat = new Intl.DateTimeFormat(undefined, {
-  hour: 'numeric',
-  minute: '2-digit',
-  second: '2-digit',
-});
-const dateTimeFormat = new Intl.DateTimeFormat(undefined, {
-  month: 'short',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: '2-digit',
-});
+// No formatter is cached, because it would keep its time zone after the phone's has changed.
+const CLOCK_TIME = { hour: 'numeric', minute: '2-digit' } as const;
 
 /** "1:15 PM" */
 export function formatClockTime(timeMs: number): string {
-  return clockTimeFormat.format(timeMs);
+  return new Intl.DateTimeFormat(undefined, CLOCK_TIME).format(timeMs);
 }
 
 /** "1:15:09 PM" */
 export function formatPreciseTime(timeMs: number): string {
-  return preciseTimeFormat.format(timeMs);
+  return new Intl.DateTimeFormat(undefined, { ...CLOCK_TIME, second: '2-digit' }).format(timeMs);
 }
 
 /** "Apr 12, 1:15 PM" */
 export function formatDateTime(timeMs: number): string {
-  return dateTimeFormat.format(timeMs);
+  return new Intl.DateTimeFormat(undefined, { ...CLOCK_TIME, month: 'short', day: 'numeric' }).format(timeMs);
 }
 
 /** "just now", "6 min ago" or "3 h ago". */

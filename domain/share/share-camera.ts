@@ -2,10 +2,10 @@ import {
   computeDpPerKm,
   createViewport,
   fitCamera,
+  isPointInView,
   projectPosition,
   type Camera,
   type Size,
-  type Viewport,
 } from '@/domain/geo/camera';
 import { computeDistanceKm, roundPosition, wrapLongitude, type Position } from '@/domain/geo/position';
 
@@ -15,15 +15,13 @@ const MAX_ZOOM_NEAR_HOME = 10;
 /** A map moved to zoom 8 can report 7.999, which must not become 7 when the view is shared again. */
 const ZOOM_TOLERANCE = 0.01;
 
-function isInView(viewport: Viewport, position: Position): boolean {
-  const { x, y } = projectPosition(viewport, position);
-  return x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height;
-}
-
 /** The camera to share. Near `home` it moves to a grid point, because the default view is centred on home. */
 export function computeShareCamera(camera: Camera, viewSize: Size, home: Position | null): Camera {
   const viewport = createViewport(camera, viewSize);
-  const isNearHome = home && (isInView(viewport, home) || computeDistanceKm(camera, home) <= NEAR_HOME_KM);
+  const isNearHome =
+    home &&
+    (isPointInView(viewSize, projectPosition(viewport, home), 0) ||
+      computeDistanceKm(camera, home) <= NEAR_HOME_KM);
   if (!isNearHome) return camera;
 
   // A fitted zoom depends on latitude, so even its integer part can differ within one grid cell.

@@ -1,7 +1,8 @@
 import { roundPosition, type Position } from '@/domain/geo/position';
 
+import { getDeliveryPriority, getThreatLevel } from './ranking';
 import { SUBSCRIPTION_GRID_DEG } from './subscription';
-import { DAMAGE_THREATS, WARNING_EVENTS, type Warning } from './warning';
+import type { Warning } from './warning';
 
 /** [lon, lat] in degrees, relative to the center of the cell. */
 type Vertex = [x: number, y: number];
@@ -28,8 +29,7 @@ export function doesWarningCoverPosition(warning: Warning, position: Position): 
 /** Sorts the most severe first: tornado before thunderstorm warnings, then by descending damage threat. */
 export function compareWarningSeverity(first: Warning, second: Warning): number {
   return (
-    WARNING_EVENTS.indexOf(first.event) - WARNING_EVENTS.indexOf(second.event) ||
-    DAMAGE_THREATS.indexOf(second.damageThreat) - DAMAGE_THREATS.indexOf(first.damageThreat)
+    getDeliveryPriority(first) - getDeliveryPriority(second) || getThreatLevel(second) - getThreatLevel(first)
   );
 }
 

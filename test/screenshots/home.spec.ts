@@ -72,6 +72,8 @@ test('unknown route', async ({ app, saveScreenshot }) => {
 
 test('unexpected error', async ({ page, preview, saveScreenshot }) => {
   await page.addInitScript(() => {
+    // The app logs the error, which would otherwise fail the test.
+    console.error = () => {};
     Storage.prototype.getItem = (key) => {
       if (key === 'home') throw new Error('The storage is unreadable');
       return null;

@@ -32,6 +32,7 @@ test('miles, legend, pan and zoom', async ({ app, page, saveScreenshot }) => {
   await app.waitForMap();
   await app.dragPointer({ x: 60, y: 340 }, { x: 160, y: 300 });
   await saveScreenshot('map-panned-away');
+  await page.mouse.move(160, 300);
   await page.mouse.wheel(0, 6000);
   await saveScreenshot('map-world');
 });

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { isUpToDate } from '@/client/strikes/strike-store';
-import { useStores } from '@/components/app-context';
 import type { MapScene } from '@/components/map/use-map-scene';
 import { colors, radii, sizes, spacing, strikeColors } from '@/components/theme';
 import { Row } from '@/components/ui/stack';
@@ -17,6 +15,7 @@ import { buildHistogram, type StrikeHistogram } from '@/domain/strikes/histogram
 
 const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_HEIGHT = 26;
+const BAR_GAP = 1.5;
 /** Keeps a single strike from filling the whole height. */
 const MIN_FULL_SCALE_COUNT = 4;
 
@@ -36,7 +35,7 @@ function HistogramBars({ bars }: Pick<StrikeHistogram, 'bars'>): ReactElement {
 interface HistogramCardProps {
   scene: MapScene;
   viewport: Viewport;
-  /** Omits the axis. */
+  /** Narrower, and without the small labels. */
   isCompact: boolean;
   onPress: () => void;
 }
@@ -44,24 +43,25 @@ interface HistogramCardProps {
 /** The last hour of strikes in view, in the age colours: both the trend and the legend. */
 export function HistogramCard({ scene, viewport, isCompact, onPress }: HistogramCardProps): ReactElement {
   const sampledScene = useStore(scene.sceneStore, (state) => state.sampledScene);
-  const isFeedUpToDate = useStore(useStores().strikeStore, isUpToDate);
   const { bars, strikeCount, strikesPerMinute } = buildHistogram(sampledScene, viewport);
-  const isRateKnown = scene.status === 'live' ? isFeedUpToDate : scene.status === 'loaded';
+  const isComplete = scene.dataStatus === 'complete';
   const rate = formatCount(strikesPerMinute < 1 ? strikesPerMinute : Math.round(strikesPerMinute));
 
   return (
     <Touchable
-      aria-label={`Legend. ${formatStrikeCount(strikeCount)} in view in the last hour.`}
+      aria-label={`Legend. ${formatStrikeCount(strikeCount)} in view${isComplete ? ' in the last hour' : ', from incomplete data'}.`}
       onPress={onPress}
-      style={[surfaces.panel, styles.card]}
+      style={[surfaces.panel, styles.card, isCompact && styles.compactCard]}
     >
       <Row isSpread>
         <Text variant="captionStrong" hasTabularDigits>
-          {isRateKnown ? rate : '–'} / min
+          {isComplete ? rate : '–'} / min
         </Text>
-        <Text variant="footnote" color="textMuted">
-          in view
-        </Text>
+        {!isCompact && (
+          <Text variant="footnote" color="textMuted">
+            in view
+          </Text>
+        )}
       </Row>
       <HistogramBars bars={bars} />
       {!isCompact && (
@@ -70,7 +70,7 @@ export function HistogramCard({ scene, viewport, isCompact, onPress }: Histogram
             60 min
           </Text>
           <Text variant="footnote" color="textMuted">
-            {scene.status === 'live' ? 'now' : 'shared'}
+            {scene.isLive ? 'now' : 'shared'}
           </Text>
         </Row>
       )}
@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
   },
-  bars: { height: MAX_BAR_HEIGHT, alignItems: 'flex-end', gap: 1.5 },
-  bar: { flex: 1, borderRadius: 1.5 },
+  compactCard: { width: sizes.compactHistogram },
+  bars: { height: MAX_BAR_HEIGHT, alignItems: 'flex-end', gap: BAR_GAP },
+  bar: { flex: 1, borderRadius: BAR_GAP },
 });

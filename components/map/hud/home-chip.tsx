@@ -3,7 +3,7 @@ import ZapOff from 'lucide-react-native/icons/zap-off';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { isUpToDate } from '@/client/strikes/strike-store';
+import type { DataStatus } from '@/client/strikes/strike-store';
 import { useSettings, useStores } from '@/components/app-context';
 import { Icon, Spinner } from '@/components/ui/icon';
 import { getCompassPoint } from '@/domain/format/direction';
@@ -12,7 +12,7 @@ import { formatAge } from '@/domain/format/time';
 import type { Position } from '@/domain/geo/position';
 import type { Units } from '@/domain/settings';
 import { findApproachBearingDeg } from '@/domain/strikes/approach';
-import { hasDataGap, NEARBY_RADIUS_KM, summarizeNearbyActivity } from '@/domain/strikes/nearby-activity';
+import { NEARBY_RADIUS_KM, summarizeNearbyActivity } from '@/domain/strikes/nearby-activity';
 import type { RelativeStrike } from '@/domain/strikes/strike';
 
 import { LiveBadge, MessageChip } from './chip';
@@ -28,16 +28,16 @@ function describeOlderStrike(
 }
 
 /** The nearest strike or, without one, the reason. Missing data must never look like a calm sky. */
-export function HomeChip({ home }: { home: Position }): ReactElement | null {
-  const { strikeStore } = useStores();
+export function HomeChip({
+  home,
+  dataStatus,
+}: {
+  home: Position;
+  dataStatus: DataStatus;
+}): ReactElement | null {
   const { units } = useSettings().settings;
-  const scene = useStore(strikeStore, (state) => state.sampledScene);
-  const feedStatus = useStore(strikeStore, (state) => state.feedStatus);
-  const historyStatus = useStore(strikeStore, (state) => state.historyStatus);
-
+  const scene = useStore(useStores().strikeStore, (state) => state.sampledScene);
   const activity = summarizeNearbyActivity(scene, home);
-  const isFeedUpToDate = isUpToDate({ feedStatus, historyStatus });
-  const isDataIncomplete = isFeedUpToDate && (historyStatus === 'failed' || hasDataGap(scene));
 
   if (activity.status === 'active') {
     return (
@@ -45,34 +45,39 @@ export function HomeChip({ home }: { home: Position }): ReactElement | null {
         nearest={activity.nearest}
         nextThunderTimeMs={activity.nextThunderTimeMs}
         approachBearingDeg={findApproachBearingDeg(scene, home)}
-        isDataIncomplete={isDataIncomplete}
+        isDataIncomplete={dataStatus === 'incomplete'}
         nowMs={scene.nowMs}
       />
     );
   }
-  // FeedBanner takes the chip's place.
-  if (feedStatus === 'reconnecting') return null;
-  if (!isFeedUpToDate)
-    return <MessageChip icon={<Spinner />} title="Loading strikes…" detail="Catching up on the last hour" />;
-  if (isDataIncomplete) {
-    return (
-      <MessageChip
-        icon={<Icon glyph={CircleDashed} />}
-        title="Strike data incomplete"
-        detail="Some recent strikes may be missing"
-      />
-    );
+  switch (dataStatus) {
+    case 'loading':
+      return (
+        <MessageChip icon={<Spinner />} title="Loading strikes…" detail="Catching up on the last hour" />
+      );
+    case 'unreachable':
+      // FeedBanner explains this state.
+      return null;
+    case 'incomplete':
+      return (
+        <MessageChip
+          icon={<Icon glyph={CircleDashed} />}
+          title="Strike data incomplete"
+          detail="Some recent strikes may be missing"
+        />
+      );
+    case 'complete':
+      return (
+        <MessageChip
+          icon={<Icon glyph={ZapOff} />}
+          title={`No strikes within ${formatWholeDistance(NEARBY_RADIUS_KM, units)}`}
+          detail={
+            activity.latestOlder
+              ? describeOlderStrike(activity.latestOlder, units, scene.nowMs)
+              : 'In the last 15 min'
+          }
+          badge={<LiveBadge />}
+        />
+      );
   }
-  return (
-    <MessageChip
-      icon={<Icon glyph={ZapOff} />}
-      title={`No strikes within ${formatWholeDistance(NEARBY_RADIUS_KM, units)}`}
-      detail={
-        activity.latestOlder
-          ? describeOlderStrike(activity.latestOlder, units, scene.nowMs)
-          : 'In the last 15 min'
-      }
-      badge={<LiveBadge />}
-    />
-  );
 }

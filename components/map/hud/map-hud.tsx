@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { MapCredits, STRIKE_CREDIT } from '@/components/map/map-credits';
+import { MapCredits, STRIKE_CREDIT_LINES } from '@/components/map/map-credits';
 import type { MapCamera } from '@/components/map/use-map-camera';
 import type { MapModeControls } from '@/components/map/use-map-mode';
 import type { MapScene } from '@/components/map/use-map-scene';
@@ -19,9 +19,21 @@ import { ModeActions } from './mode-actions';
 import { ModeChip } from './mode-chip';
 import { Toolbar, type ToolbarSheetName } from './toolbar';
 
+const COMPACT_TEXT_SCALE = 1.1;
+
 /** The height at which the base map's logo clears the toolbar. */
 export function useLogoInset(): number {
   return useScreenPadding().paddingBottom + sizes.toolbar + spacing.xs;
+}
+
+function EdgeStack({ edge, children }: { edge: 'top' | 'bottom'; children: ReactNode }): ReactElement {
+  const { paddingTop, paddingBottom } = useScreenPadding();
+  const position = edge === 'top' ? { top: paddingTop } : { bottom: paddingBottom };
+  return (
+    <Column gap="sm" style={[styles.edgeStack, styles.passThrough, position]}>
+      {children}
+    </Column>
+  );
 }
 
 interface MapHudProps {
@@ -29,45 +41,56 @@ interface MapHudProps {
   controls: MapModeControls;
   scene: MapScene;
   radarFrame?: RadarFrame;
+  /** Hides everything except the banners. */
+  isSheetOpen: boolean;
   onOpenSheet: (name: ToolbarSheetName | 'legend') => void;
 }
 
 /** The panels and buttons above the map. Touches between them reach the map. */
-export function MapHud({ camera, controls, scene, radarFrame, onOpenSheet }: MapHudProps): ReactElement {
-  const screenPadding = useScreenPadding();
+export function MapHud({
+  camera,
+  controls,
+  scene,
+  radarFrame,
+  isSheetOpen,
+  onOpenSheet,
+}: MapHudProps): ReactElement {
+  const isCompact = camera.size.height < sizes.compactWindowHeight;
   const radarCredits = radarFrame
     ? [`Radar at ${formatClockTime(radarFrame.timeMs)}`, radarFrame.attribution.text]
     : [];
   return (
-    <MaxTextScaleContext value={FIXED_LAYOUT_TEXT_SCALE}>
-      <View style={[styles.hud, styles.passThrough, screenPadding]}>
-        <Column gap="sm" style={styles.passThrough}>
-          <ModeChip mode={controls.mode} sceneStatus={scene.status} />
-          <FeedBanner />
-          <WarningBanner />
+    <MaxTextScaleContext value={isCompact ? COMPACT_TEXT_SCALE : FIXED_LAYOUT_TEXT_SCALE}>
+      <EdgeStack edge="top">
+        <WarningBanner />
+        {!isSheetOpen && <ModeChip mode={controls.mode} dataStatus={scene.dataStatus} />}
+        <FeedBanner />
+        {!isSheetOpen && (
           <Row gap="sm" style={[styles.actions, styles.passThrough]}>
             <ModeActions camera={camera} controls={controls} />
           </Row>
-        </Column>
-        <Column gap="sm" style={styles.passThrough}>
+        )}
+      </EdgeStack>
+      {!isSheetOpen && (
+        <EdgeStack edge="bottom">
           <Row gap="sm" isSpread style={[styles.legends, styles.passThrough]}>
-            <MapCredits lines={[...radarCredits, STRIKE_CREDIT]} style={styles.credits} />
+            <MapCredits lines={[...radarCredits, ...STRIKE_CREDIT_LINES]} style={styles.credits} />
             <HistogramCard
               scene={scene}
               viewport={camera.idleViewport}
-              isCompact={camera.size.height < sizes.compactWindowHeight}
+              isCompact={isCompact}
               onPress={() => onOpenSheet('legend')}
             />
           </Row>
           <Toolbar onOpenSheet={onOpenSheet} onPressBolt={controls.showNextStorm} />
-        </Column>
-      </View>
+        </EdgeStack>
+      )}
     </MaxTextScaleContext>
   );
 }
 
 const styles = StyleSheet.create({
-  hud: { ...StyleSheet.absoluteFill, justifyContent: 'space-between', paddingHorizontal: spacing.lg },
+  edgeStack: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   passThrough: { pointerEvents: 'box-none' },
   actions: { flexWrap: 'wrap' },
   legends: { alignItems: 'flex-end' },

@@ -13,17 +13,17 @@ import { computeHomeCamera, isCameraAtHome } from '@/domain/geo/home-camera';
 import type { Position } from '@/domain/geo/position';
 
 function ListenButton({ position, camera }: { position: Position; camera: MapCamera }): ReactElement {
-  const { listenerOverride, setListenerOverride } = useStore(useStores().thunderStore);
+  const { observerOverride, setObserverOverride } = useStore(useStores().thunderStore);
   const enableSound = useEnableSound();
 
   function startListening(): void {
     enableSound();
-    setListenerOverride(position);
+    setObserverOverride(position);
     camera.flyToCamera(computeHomeCamera(position, camera.size));
   }
 
-  return listenerOverride ? (
-    <PillButton label="Listening here" glyph={Ear} isActive onPress={() => setListenerOverride(null)} />
+  return observerOverride ? (
+    <PillButton label="Listening" glyph={Ear} isActive onPress={() => setObserverOverride(null)} />
   ) : (
     <PillButton label="Listen here" glyph={Ear} onPress={startListening} />
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import type { DataStatus } from '@/client/strikes/strike-store';
 import { useHome } from '@/components/app-context';
 import type { MapMode } from '@/components/map/use-map-mode';
-import type { MapScene } from '@/components/map/use-map-scene';
 import { Spinner } from '@/components/ui/icon';
 
 import { MessageChip } from './chip';
@@ -12,15 +12,15 @@ import { SharedStormChip } from './shared-storm-chip';
 
 export function ModeChip({
   mode,
-  sceneStatus,
+  dataStatus,
 }: {
   mode: MapMode;
-  sceneStatus: MapScene['status'];
+  dataStatus: DataStatus;
 }): ReactElement | null {
   const home = useHome();
   switch (mode.type) {
     case 'home':
-      return home && <HomeChip home={home} />;
+      return home && <HomeChip home={home} dataStatus={dataStatus} />;
     case 'searching':
       return (
         <MessageChip
@@ -32,6 +32,6 @@ export function ModeChip({
     case 'hotspot':
       return <HotspotChip hotspot={mode.hotspot} rank={mode.previousHotspots.length + 1} />;
     case 'shared':
-      return <SharedStormChip mode={mode} sceneStatus={sceneStatus} />;
+      return <SharedStormChip mode={mode} dataStatus={dataStatus} />;
   }
 }

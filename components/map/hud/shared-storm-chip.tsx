@@ -1,8 +1,8 @@
 import Link from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
 
+import type { DataStatus } from '@/client/strikes/strike-store';
 import type { MapMode } from '@/components/map/use-map-mode';
-import type { MapScene } from '@/components/map/use-map-scene';
 import { Icon, Spinner } from '@/components/ui/icon';
 import { formatDateTime } from '@/domain/format/time';
 
@@ -16,17 +16,18 @@ const LIVE_DETAILS = {
 
 interface SharedStormChipProps {
   mode: Extract<MapMode, { type: 'shared' }>;
-  sceneStatus: MapScene['status'];
+  dataStatus: DataStatus;
 }
 
-function describeSharedScene({ mode, sceneStatus }: SharedStormChipProps): string {
+function describeSharedScene({ mode, dataStatus }: SharedStormChipProps): string {
   if (mode.fixedTimeMs === null) return LIVE_DETAILS[mode.linkStatus];
-  if (sceneStatus === 'failed') return 'Couldn’t load its strikes. Trying again…';
-  return `As it was on ${formatDateTime(mode.fixedTimeMs)}`;
+  if (dataStatus === 'unreachable') return 'Couldn’t load its strikes. Trying again…';
+  const description = `As it was on ${formatDateTime(mode.fixedTimeMs)}`;
+  return dataStatus === 'incomplete' ? `${description}. Strike data incomplete.` : description;
 }
 
 export function SharedStormChip(props: SharedStormChipProps): ReactElement {
-  const isLoading = props.sceneStatus === 'loading' || props.sceneStatus === 'failed';
+  const isLoading = props.dataStatus === 'loading' || props.dataStatus === 'unreachable';
   return (
     <MessageChip
       icon={isLoading ? <Spinner /> : <Icon glyph={Link} color="accent" />}

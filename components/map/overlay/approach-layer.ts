@@ -1,5 +1,11 @@
 import { colors, strikeColors } from '@/components/theme';
-import { isPointInView, projectPosition, type ScreenPoint, type Size } from '@/domain/geo/camera';
+import {
+  computeDpPerKm,
+  isPointInView,
+  projectPosition,
+  type ScreenPoint,
+  type Size,
+} from '@/domain/geo/camera';
 import { RADIANS_PER_DEGREE, type Position } from '@/domain/geo/position';
 
 import type { Frame } from './frame';
@@ -8,6 +14,8 @@ import { createGlowPaint, drawGlow } from './paints';
 const RADIUS_TO_VIEW_WIDTH = 0.5;
 /** The glow's centre is this far outside the view. */
 const EDGE_OFFSET_DP = 16;
+/** Further out, the edge of the view is a continent away from the storm. */
+const MIN_DP_PER_KM = 0.4;
 const MEAN_OPACITY = 0.72;
 const PULSE_AMPLITUDE = 0.07;
 const PULSE_PERIOD_MS = 4000;
@@ -28,7 +36,7 @@ export function drawApproachGlow(frame: Frame, observer: Position, bearingDeg: n
   'worklet';
   const { canvas, viewport, nowMs, isMotionReduced } = frame;
   const origin = projectPosition(viewport, observer);
-  if (!isPointInView(viewport, origin, -1)) return;
+  if (!isPointInView(viewport, origin, -1) || computeDpPerKm(viewport, observer.lat) < MIN_DP_PER_KM) return;
   const bearing = bearingDeg * RADIANS_PER_DEGREE;
   const direction = { x: Math.sin(bearing), y: -Math.cos(bearing) };
   const distance = computeDistanceToEdge(viewport, origin, direction) + EDGE_OFFSET_DP;

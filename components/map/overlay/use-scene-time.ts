@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { SceneState, SceneStore } from '@/client/strikes/scene-store';
@@ -23,10 +23,12 @@ export function useSceneTime(sceneStore: SceneStore, isAdvancing: boolean): Shar
     });
   }, [sceneStore, isAdvancing, clockOffsetMs, sceneTimeMs]);
 
-  const frameCallback = useFrameCallback(() => {
+  const advanceSceneTime = useCallback(() => {
+    'worklet';
     const nowMs = Date.now() + clockOffsetMs.get();
     if (Math.abs(nowMs - sceneTimeMs.get()) >= MIN_FRAME_INTERVAL_MS) sceneTimeMs.set(nowMs);
-  }, false);
+  }, [clockOffsetMs, sceneTimeMs]);
+  const frameCallback = useFrameCallback(advanceSceneTime, false);
   useEffect(() => frameCallback.setActive(isAdvancing), [frameCallback, isAdvancing]);
 
   return sceneTimeMs;

@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import { useHome, useServices, useSettings, useStores } from '@/components/app-context';
 import { SetHomePrompt } from '@/components/home/set-home-prompt';
 import { useEnableSound } from '@/components/settings/use-enable-sound';
-import { colors, sizes } from '@/components/theme';
+import { colors, sizes, spacing } from '@/components/theme';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
@@ -46,7 +46,7 @@ function Fact({
   );
 }
 
-function PlayControl({ located }: { located: RelativeStrike }): ReactElement {
+function PlayControl({ relativeStrike }: { relativeStrike: RelativeStrike }): ReactElement {
   const { isPhoneMuted, playThunderNow } = useStore(useStores().thunderStore);
   const { soundOn } = useSettings().settings;
   const enableSound = useEnableSound();
@@ -60,7 +60,7 @@ function PlayControl({ located }: { located: RelativeStrike }): ReactElement {
       variant="secondary"
       glyph={Play}
       label="Play this thunder"
-      onPress={() => playThunderNow(createStrikeThunder(located))}
+      onPress={() => playThunderNow(createStrikeThunder(relativeStrike))}
     />
   );
 }
@@ -76,22 +76,31 @@ export function StrikeSheet({ strike, observer, onClose }: StrikeSheetProps): Re
   const home = useHome();
   const { units } = useSettings().settings;
   const placeName = useMemo(() => cityIndex.describePosition(strike), [cityIndex, strike]);
-  const located = observer && locateStrike(strike, observer);
+  const relativeStrike = observer && locateStrike(strike, observer);
 
   return (
     <Sheet title="Lightning strike" overline={placeName} onClose={onClose}>
-      {located && (
-        <ThunderCountdown located={located} observerName={observer === home ? 'home' : 'the blue dot'} />
+      {relativeStrike && (
+        <ThunderCountdown
+          relativeStrike={relativeStrike}
+          observerName={observer === home ? 'home' : 'the blue dot'}
+        />
       )}
       <MaxTextScaleContext value={FIXED_LAYOUT_TEXT_SCALE}>
-        <Row style={surfaces.raisedCard}>
-          {located && <Fact label="Distance" value={formatDistance(located.distanceKm, units)} hasDivider />}
-          {located && <Fact label="Direction" value={formatBearing(located.bearingDeg)} hasDivider />}
+        <Row style={[surfaces.raisedCard, styles.facts]}>
+          {relativeStrike && (
+            <Fact label="Distance" value={formatDistance(relativeStrike.distanceKm, units)} hasDivider />
+          )}
+          {relativeStrike && (
+            <Fact label="Direction" value={formatBearing(relativeStrike.bearingDeg)} hasDivider />
+          )}
           <Fact label="Time" value={formatPreciseTime(strike.timeMs)} />
         </Row>
       </MaxTextScaleContext>
-      {located && located.distanceKm <= MAX_AUDIBLE_DISTANCE_KM && <PlayControl located={located} />}
-      {!located && (
+      {relativeStrike && relativeStrike.distanceKm <= MAX_AUDIBLE_DISTANCE_KM && (
+        <PlayControl relativeStrike={relativeStrike} />
+      )}
+      {!relativeStrike && (
         <SetHomePrompt message="Set a home to see how far away strikes are and hear their thunder." />
       )}
     </Sheet>
@@ -99,6 +108,7 @@ export function StrikeSheet({ strike, observer, onClose }: StrikeSheetProps): Re
 }
 
 const styles = StyleSheet.create({
-  fact: { flexGrow: 1, flexShrink: 1 },
+  facts: { flexWrap: 'wrap', rowGap: spacing.sm },
+  fact: { flexGrow: 1 },
   divider: { borderRightWidth: sizes.border, borderRightColor: colors.hairline },
 });

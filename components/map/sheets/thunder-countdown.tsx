@@ -70,17 +70,17 @@ function DialRow({ progress, title, detail, children }: DialRowProps): ReactElem
 
 /** `observerName` completes the sentence "The ring reaches …". */
 export function ThunderCountdown({
-  located,
+  relativeStrike,
   observerName,
 }: {
-  located: RelativeStrike;
+  relativeStrike: RelativeStrike;
   observerName: string;
 }): ReactElement {
   const { units } = useSettings().settings;
   const nowMs = useStore(useStores().strikeStore, (state) => state.latestScene.nowMs);
-  const thunderTimeMs = computeThunderTimeMs(located);
+  const thunderTimeMs = computeThunderTimeMs(relativeStrike);
 
-  if (located.distanceKm > MAX_AUDIBLE_DISTANCE_KM) {
+  if (relativeStrike.distanceKm > MAX_AUDIBLE_DISTANCE_KM) {
     const range = formatWholeDistance(MAX_AUDIBLE_DISTANCE_KM, units);
     return (
       <DialRow
@@ -93,7 +93,7 @@ export function ThunderCountdown({
     );
   }
   if (nowMs >= thunderTimeMs) {
-    const delaySeconds = Math.round((thunderTimeMs - located.strike.timeMs) / SECOND_MS);
+    const delaySeconds = Math.round((thunderTimeMs - relativeStrike.strike.timeMs) / SECOND_MS);
     return (
       <DialRow
         progress={1}
@@ -107,7 +107,7 @@ export function ThunderCountdown({
   const remainingSeconds = countSecondsUntil(thunderTimeMs, nowMs);
   return (
     <DialRow
-      progress={computeRingRadiusKm(located.strike.timeMs, nowMs) / located.distanceKm}
+      progress={computeRingRadiusKm(relativeStrike.strike.timeMs, nowMs) / relativeStrike.distanceKm}
       title={`Thunder in about ${remainingSeconds}\u00A0s`}
       detail={`It arrives when the ring reaches ${observerName}.`}
     >

@@ -1,7 +1,8 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getCamera, pressControl, renderApp, tapMap } from '@/test/support/jest/render-app';
+import type { LocationResult } from '@/client/home/location-service';
+import { dispatchEvent, getCamera, pressControl, renderApp, tapMap } from '@/test/support/jest/render-app';
 import type { TestServiceOptions } from '@/test/support/jest/test-services';
 
 async function searchForPlace(query: string, options: TestServiceOptions = {}) {
@@ -85,4 +86,23 @@ test('a failed save is shown and the pin stays', async () => {
 
   expect(screen.getByText(/Couldn’t save your home/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Home pin')).toBeOnTheScreen();
+});
+
+test('a location that arrives after a searched home was saved is discarded', async () => {
+  let resolveLocation: (result: LocationResult) => void;
+  const getCurrentLocation = () => new Promise<LocationResult>((resolve) => (resolveLocation = resolve));
+  const { getPathname } = await renderApp({
+    home: null,
+    services: { locationService: { getCurrentLocation } },
+  });
+  await pressControl('Use my location');
+  await pressControl('Search for a place');
+  await tapMap({ lat: 36.154, lon: -95.993 });
+  await pressControl('Save home');
+
+  await dispatchEvent(() =>
+    resolveLocation({ status: 'found', position: { lat: 1, lon: 2 }, isApproximate: false }),
+  );
+
+  expect(getPathname()).toBe('/');
 });

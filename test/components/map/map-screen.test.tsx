@@ -40,10 +40,19 @@ test('a second tap flies to the next storm at zoom 7', async () => {
   expect(getCamera()).toEqual({ lat: expect.closeTo(45.46), lon: expect.closeTo(9.19), zoom: 7 });
 });
 
-test('without strikes the bolt listens, and flies when they arrive', async () => {
+test('with no strike on Earth the bolt says "Listening for storms…"', async () => {
+  const { backend } = await renderApp({ isFeedLive: false });
+  backend.storedStrikes = [];
+  await dispatchEvent(() => backend.sendStatus());
+
+  await pressControl(BOLT);
+
+  expect(screen.getByText('Listening for storms…')).toBeOnTheScreen();
+});
+
+test('a bolt pressed before the history has loaded flies once it has', async () => {
   const { backend } = await renderApp({ strikes: twoStorms, isFeedLive: false });
   await pressControl(BOLT);
-  expect(screen.getByText('Listening for storms…')).toBeOnTheScreen();
 
   await dispatchEvent(() => backend.sendStatus());
 

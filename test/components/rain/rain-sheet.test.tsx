@@ -14,6 +14,9 @@ const minutes = Array.from({ length: 60 }, (_, index) => ({
   chance: 1,
 }));
 
+/** A tap on the map closes the sheet without the animation, which needs a layout. */
+const closeSheet = () => tapMap(HOME);
+
 async function renderAppWithRain() {
   const fetchRainForecast = jest.fn<RainSource['fetchRainForecast']>(async () => ({
     status: 'available',
@@ -44,7 +47,7 @@ test('after 4 minutes the summary counts down without another request', async ()
   const fetchRainForecast = await renderAppWithRain();
   await pressControl('Rain');
   expect(screen.getByText('Rain starting in 12 min')).toBeOnTheScreen();
-  await tapMap(HOME);
+  await closeSheet();
 
   jest.setSystemTime(TEST_TIME_MS + 4 * MINUTE_MS);
   await advanceTime(1000);
@@ -57,7 +60,7 @@ test('after 4 minutes the summary counts down without another request', async ()
 test('a moved home does not reuse the cached forecast', async () => {
   const fetchRainForecast = await renderAppWithRain();
   await pressControl('Rain');
-  await tapMap(HOME);
+  await closeSheet();
   await pressControl('Settings');
   await pressControl(/^Home/);
   await tapMap({ lat: 36.154, lon: -95.993 });
@@ -83,4 +86,16 @@ test('"Try again" recovers from a failed request', async () => {
   await pressControl('Try again');
 
   expect(screen.getByText('Rain starting in 12 min')).toBeOnTheScreen();
+});
+
+test('an old forecast is not shown after its refresh fails', async () => {
+  const fetchRainForecast = await renderAppWithRain();
+  await pressControl('Rain');
+  await closeSheet();
+  jest.setSystemTime(TEST_TIME_MS + 57 * MINUTE_MS);
+  fetchRainForecast.mockRejectedValue(new Error('Offline'));
+
+  await pressControl('Rain');
+
+  expect(screen.getByText(/The forecast couldn’t be loaded/)).toBeOnTheScreen();
 });

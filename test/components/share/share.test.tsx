@@ -8,6 +8,7 @@ import { TEST_TIME_MS } from '@/test/support/fake-clock';
 import {
   advanceTime,
   buildStrikeNearHome,
+  dispatchEvent,
   getCamera,
   pressControl,
   renderApp,
@@ -122,4 +123,21 @@ test('without a home, "Back home" on a link leads to the Welcome screen', async 
   await pressControl('Back home');
 
   expect(screen.getByText('Use my location')).toBeOnTheScreen();
+});
+
+test('opening a notification discards a clip in progress', async () => {
+  const { phone } = await renderApp();
+  await pressControl('Share');
+  await pressControl('15 s clip');
+
+  await dispatchEvent(() => phone.services.pushService.openNotification({ type: 'test' }));
+  await advanceTime(15_100);
+
+  expect(phone.outgoingUrls.getState()).toEqual([]);
+});
+
+test('a link to a time for which the backend has no strikes says so', async () => {
+  await renderApp({ path: `${LINK_PATH}&t=${TEST_TIME_MS - 3 * HOUR_MS}` });
+
+  expect(screen.getByText(/Strike data incomplete/)).toBeOnTheScreen();
 });

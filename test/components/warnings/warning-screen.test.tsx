@@ -71,7 +71,7 @@ test('an unknown warning is not presented as an all-clear', async () => {
 test('the banner has the most severe warning, whose detail lists the other', async () => {
   await renderApp({ warnings: [thunderstorm, tornado] });
 
-  await pressControl(/1 more in effect/);
+  await pressControl(/1 more/);
 
   expect(screen.getByRole('heading', { name: 'Tornado Warning' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Severe Thunderstorm Warning/ })).toBeOnTheScreen();
@@ -89,4 +89,24 @@ test('a list over 3 minutes old is reported as out of date', async () => {
   await renderApp({ services: { warningSource: { fetchWarnings: async () => list } } });
 
   expect(screen.getByText('Warnings may be out of date')).toBeOnTheScreen();
+});
+
+test('the banner stays while a sheet is open', async () => {
+  await renderApp({ warnings: [tornado] });
+
+  await pressControl('Layers');
+
+  expect(screen.getByRole('button', { name: /Tornado Warning/ })).toBeOnTheScreen();
+});
+
+test.each([
+  ['12:50', 'No longer listed'],
+  ['12:59', 'In effect · 30 min left'],
+])('a warning from %s that the list of 13:00 omits reads "%s"', async (time, expectedStatus) => {
+  const warning = buildWarning({ effective: `2026-06-01T${time}:00-05:00` });
+  const { phone } = await renderApp({ path: '/about' });
+
+  await dispatchEvent(() => phone.services.pushService.openNotification({ type: 'warning', warning }));
+
+  expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
 });

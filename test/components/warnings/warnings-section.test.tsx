@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
-import { dispatchEvent, pressControl, renderApp } from '@/test/support/jest/render-app';
+import { advanceTime, dispatchEvent, pressControl, renderApp } from '@/test/support/jest/render-app';
 
 const SWITCH_NAME = /Storm and tornado warnings/;
 const getSwitch = () => screen.getByRole('switch', { name: SWITCH_NAME });
@@ -73,7 +73,7 @@ test('notification permission revoked in the background turns warnings off and s
   await dispatchEvent(() => appLifecycle.setForeground(true));
 
   expect(getSwitch()).not.toBeChecked();
-  expect(screen.getByText(/Warnings turned off because notifications/)).toBeOnTheScreen();
+  expect(screen.getByText('Storm warnings are off because notifications are blocked.')).toBeOnTheScreen();
 });
 
 test('a test notification is confirmed', async () => {
@@ -89,4 +89,25 @@ test('the switch is disabled outside the US', async () => {
   await renderApp({ path: '/settings', home: { lat: 43.65, lon: -79.38, label: 'Toronto, Canada' } });
 
   expect(screen.getByRole('switch', { name: /Warnings available in the US only/ })).toBeDisabled();
+});
+
+test('a failed deletion is repeated after 30 s while the feed stays connected', async () => {
+  const { subscriptionApi } = await renderApp({ path: '/settings' });
+  subscriptionApi.deleteSubscription.mockResolvedValueOnce('server-unreachable');
+  await turnWarningsOn();
+  await pressSwitch();
+
+  await advanceTime(30_000);
+
+  expect(screen.getByText(/have been deleted from our server/)).toBeOnTheScreen();
+});
+
+test('"Follow this phone" shows the choice even if the backend has not received it', async () => {
+  const { subscriptionApi } = await renderApp({ path: '/settings' });
+  await turnWarningsOn('Cover my home only');
+  subscriptionApi.putSubscription.mockResolvedValue('server-unreachable');
+
+  await pressControl('Follow this phone', 'switch');
+
+  expect(screen.getByRole('switch', { name: 'Follow this phone' })).toBeChecked();
 });

@@ -1,7 +1,6 @@
 import { test as base } from './fixtures';
 
-/** Sheets, fades and camera flights have ended after this long. */
-const ANIMATION_DURATION_MS = 1600;
+const FLIGHT_DURATION_MS = 1600;
 const INSETS_WITH_NOTCH = { top: 47, bottom: 34 };
 const INSETS_WITH_HOME_BUTTON = { top: 20, bottom: 0 };
 
@@ -29,13 +28,16 @@ function emulateTextScale(textScale: number) {
 export const test = base.extend<{ textScale: number; saveScreenshot: (name: string) => Promise<void> }>({
   scenarioName: 'storm',
   textScale: [1, { option: true }],
-  saveScreenshot: async ({ page, viewport, textScale }, provide, { project }) => {
+  saveScreenshot: async ({ app, page, viewport, textScale }, provide, { project }) => {
     const session = await page.context().newCDPSession(page);
     const insets = viewport!.height < 700 ? INSETS_WITH_HOME_BUTTON : INSETS_WITH_NOTCH;
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     if (textScale !== 1) await page.addInitScript(emulateTextScale, textScale);
     await provide(async (name) => {
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      // Removes the hover state, which a phone does not have.
+      await page.mouse.move(0, 0);
+      await page.waitForTimeout(FLIGHT_DURATION_MS);
+      await app.waitForStableLayout();
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
     });
   },
