@@ -56,7 +56,7 @@ export default defineConfig(
   globalIgnores(['.cache', '.expo', 'android', 'dist', 'ios', 'screenshots', 'test-results']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'import/no-cycle': ['error', { ignoreExternal: true }],

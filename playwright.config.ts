@@ -11,6 +11,7 @@ export default defineConfig<{ textScale: number }>({
   globalSetup: './test/support/browser/global-setup.ts',
   testMatch: '**/*.spec.ts',
   fullyParallel: true,
+  workers: 2,
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,

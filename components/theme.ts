@@ -62,7 +62,7 @@ export function applyOpacity(hexColor: string, opacity: number): string {
   return hexColor + alpha.toString(16).padStart(2, '0');
 }
 
-export const fontFamilies = {
+const fontFamilies = {
   display: 'SpaceGrotesk_600SemiBold',
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',

@@ -13,5 +13,6 @@ export type ScenarioName = (typeof SCENARIO_NAMES)[number];
 
 export const DEFAULT_SCENARIO_NAME: ScenarioName = 'storm';
 
-/** The home that the scenarios are arranged around. */
-export const SCENARIO_CITY = { name: 'Oklahoma City', lat: 35.4676, lon: -97.5164 };
+/** The home that the scenarios are arranged around, and the position of the fake phone. */
+export const SCENARIO_POSITION = { lat: 35.4676, lon: -97.5164 };
+export const SCENARIO_CITY = { name: 'Oklahoma City', ...SCENARIO_POSITION };

@@ -15,6 +15,7 @@ import { useActiveWarnings } from '@/components/warnings/use-active-warnings';
 import { projectPosition, type Camera, type Size } from '@/domain/geo/camera';
 import { computeHomeCamera } from '@/domain/geo/home-camera';
 import type { Position } from '@/domain/geo/position';
+import { clampToRange } from '@/domain/numbers';
 import { computeShareCamera } from '@/domain/share/share-camera';
 import { findTappedStrike } from '@/domain/strikes/hit-test';
 import type { Scene } from '@/domain/strikes/scene';
@@ -61,18 +62,15 @@ function SizedMapScreen({ start, size }: { start: MapStart; size: Size }): React
 
   const closeSheet = (): void => setSheet(null);
 
-  function selectStrike(tapPosition: Position): void {
-    const strike = findTappedStrike(
-      scene.sceneStore.getState().latestScene,
-      camera.idleViewport,
-      tapPosition,
-    );
-    if (!strike) return closeSheet();
-    setSheet({
-      name: 'strike',
-      strike,
-      focusFraction: projectPosition(camera.idleViewport, strike).y / size.height,
-    });
+  function openStrikeSheet(strike: Strike): void {
+    const { y } = projectPosition(camera.idleViewport, strike);
+    setSheet({ name: 'strike', strike, focusFraction: clampToRange(y / size.height, 0, 1) });
+  }
+
+  function handleMapPress(position: Position): void {
+    const strike = findTappedStrike(scene.sceneStore.getState().latestScene, camera.idleViewport, position);
+    if (strike) openStrikeSheet(strike);
+    else closeSheet();
   }
 
   function openShareSheet(): void {
@@ -107,6 +105,7 @@ function SizedMapScreen({ start, size }: { start: MapStart; size: Size }): React
           scene={scene}
           radarFrame={radar.layer?.frame}
           isSheetOpen={sheet !== null}
+          onSelectStrike={openStrikeSheet}
           onOpenSheet={(name) => (name === 'share' ? openShareSheet() : setSheet({ name }))}
         />
       }
@@ -117,7 +116,7 @@ function SizedMapScreen({ start, size }: { start: MapStart; size: Size }): React
         camera={camera}
         summary={describeMap(home, settings.units)}
         logoInset={logoInset}
-        onPress={selectStrike}
+        onPress={handleMapPress}
       >
         <MapOverlay
           camera={camera}

@@ -1,8 +1,8 @@
 import type { BackgroundLocation } from '@/client/warnings/background-location';
+import { SCENARIO_POSITION } from '@/dev/scenario-names';
 import type { Position } from '@/domain/geo/position';
 
 export const BACKGROUND_LOCATION_OUTCOMES = ['granted', 'denied'] as const;
-const OKLAHOMA_CITY: Position = { lat: 35.4676, lon: -97.5164 };
 
 export type BackgroundLocationOutcome = (typeof BACKGROUND_LOCATION_OUTCOMES)[number];
 
@@ -19,7 +19,7 @@ interface FakeBackgroundLocationOptions {
 export function createFakeBackgroundLocation({
   getOutcome,
 }: FakeBackgroundLocationOptions): FakeBackgroundLocation {
-  let phonePosition = OKLAHOMA_CITY;
+  let phonePosition = SCENARIO_POSITION;
   let hasStartedUpdates = false;
   let handleUpdate: ((position: Position) => Promise<void>) | undefined;
   const isGranted = (): boolean => getOutcome() === 'granted';

@@ -5,7 +5,7 @@ export const GEOCODER_OUTCOMES = ['found', 'not-found', 'failed'] as const;
 export type GeocoderOutcome = (typeof GEOCODER_OUTCOMES)[number];
 
 /** The Oklahoma State Capitol, which every address resolves to. */
-export const FAKE_ADDRESS_POSITION: Position = { lat: 35.4922, lon: -97.5033 };
+const FAKE_ADDRESS_POSITION: Position = { lat: 35.4922, lon: -97.5033 };
 
 export function createFakeGeocoder(getOutcome: () => GeocoderOutcome): Geocoder {
   return {

@@ -1,11 +1,8 @@
 import type { LocationResult, LocationService } from '@/client/home/location-service';
-import type { Position } from '@/domain/geo/position';
+import { SCENARIO_POSITION } from '@/dev/scenario-names';
 
 export const LOCATION_OUTCOMES = ['precise', 'approximate', 'denied', 'unavailable', 'pending'] as const;
 export type LocationOutcome = (typeof LOCATION_OUTCOMES)[number];
-
-/** Oklahoma City. */
-export const FAKE_DEVICE_POSITION: Position = { lat: 35.4676, lon: -97.5164 };
 
 /** With the outcome 'pending', the request never settles. */
 export function createFakeLocationService(getOutcome: () => LocationOutcome): LocationService {
@@ -17,7 +14,7 @@ export function createFakeLocationService(getOutcome: () => LocationOutcome): Lo
         case 'approximate':
           return {
             status: 'found',
-            position: FAKE_DEVICE_POSITION,
+            position: SCENARIO_POSITION,
             isApproximate: outcome === 'approximate',
           };
         case 'denied':

@@ -3,7 +3,7 @@ import type { PushData } from '@/domain/warnings/push-data';
 
 /** `failure` grants permission and then issues no token. `pending` leaves the prompt unanswered. */
 export const PUSH_OUTCOMES = ['granted', 'denied', 'failure', 'pending'] as const;
-export const FAKE_PUSH_TOKEN = 'fake-push-token';
+const FAKE_PUSH_TOKEN = 'fake-push-token';
 
 export type PushOutcome = (typeof PUSH_OUTCOMES)[number];
 

@@ -28,6 +28,17 @@ test('check 6: turning wind off removes the particles, also after a restart', as
   await expect(app.getRole('switch', 'Wind flow')).not.toBeChecked();
 });
 
+test('Reduce Motion stops the wind and says so', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.launch({ settings: { windOn: true } });
+  await app.waitForMap();
+
+  await app.pressButton('Layers');
+
+  await expect(app.getText('Hidden while Reduce Motion is on')).toBeInViewport();
+  await expect.poll(() => isWindMoving(page)).toBe(false);
+});
+
 test('touching the rain chart shows the value of that minute', async ({ app, page }) => {
   await app.launch();
   await app.pressButton('Rain');

@@ -25,7 +25,7 @@ beforeAll(async () => {
   });
   url = await backend.url;
 });
-afterAll(() => backend.stop('SIGKILL'));
+afterAll(() => backend.stopProcess('SIGKILL'));
 
 describe.each([
   ['PUT', SUBSCRIPTION_PATH],

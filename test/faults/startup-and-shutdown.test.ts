@@ -30,7 +30,7 @@ test('SIGTERM stores the queued strikes before the process exits', async () => {
   const backend = await startBackendProcess({ DATABASE_URL: database.url, BLITZORTUNG_URLS: upstream.url });
   const strike = buildStrikeRecord({ timeMs: Date.now() });
   await upstream.deliverStrikes([strike]);
-  await backend.stop('SIGTERM');
+  await backend.stopProcess('SIGTERM');
   expect(await database.selectStrikes()).toEqual([strike]);
 });
 
@@ -40,6 +40,6 @@ test('SIGTERM exits with code 0 despite hanging providers and a client that has 
   (await connectToFeed(backend.url)).socket.pause();
   const windRequest = Promise.allSettled([fetch(`${backend.url}/wind/30/-120`)]);
   await expect.poll(() => requests.some(({ url }) => url.startsWith('/gfs'))).toBe(true);
-  expect(await backend.stop('SIGTERM')).toBe(0);
+  expect(await backend.stopProcess('SIGTERM')).toBe(0);
   await windRequest;
 });

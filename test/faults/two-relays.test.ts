@@ -11,7 +11,7 @@ async function relayStrikes(strikes) {
   const upstream = await startTestUpstream();
   const backend = await startBackendProcess({ DATABASE_URL: database.url, BLITZORTUNG_URLS: upstream.url });
   await upstream.deliverStrikes(strikes);
-  return backend.stop('SIGTERM');
+  return backend.stopProcess('SIGTERM');
 }
 
 test('two instances store each discharge once, whichever solution each received', async () => {

@@ -50,7 +50,7 @@ test('after SIGKILL during a delivery, a restart sends every unconfirmed push wi
   issueWarning();
   await waitForPushCount(1000);
 
-  await backend.stop('SIGKILL');
+  await backend.stopProcess('SIGKILL');
   releaseResponses();
   await startBackend();
   await waitForCompletedDeliveries();
@@ -65,7 +65,7 @@ test('after SIGTERM during a delivery, a restart repeats no push', async () => {
   issueWarning();
   await waitForPushCount(1000);
 
-  const exitCode = backend.stop('SIGTERM');
+  const exitCode = backend.stopProcess('SIGTERM');
   releaseResponses();
   expect(await exitCode).toBe(0);
   await startBackend();

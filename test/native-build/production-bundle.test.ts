@@ -1,5 +1,5 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -16,7 +16,13 @@ const outputDirectory = mkdtempSync(join(tmpdir(), 'afterflash-export-'));
 
 beforeAll(async () => {
   const args = ['export', '--platform', 'ios', '--platform', 'android', '--source-maps', ...BYTECODE_ARGS];
-  await runExpoCli([...args, '--output-dir', outputDirectory]);
+  await runExpoCli([
+    ...args,
+    '--max-workers',
+    String(availableParallelism()),
+    '--output-dir',
+    outputDirectory,
+  ]);
 }, EXPORT_TIMEOUT_MS);
 
 afterAll(() => rmSync(outputDirectory, { recursive: true }));

@@ -8,6 +8,6 @@ import { spawnBackend } from './spawn-backend';
  */
 export async function startBackendProcess(variables: Record<string, string>) {
   const backend = spawnBackend(variables);
-  onTestFinished(async () => void (await backend.stop('SIGKILL')));
+  onTestFinished(async () => void (await backend.stopProcess('SIGKILL')));
   return { ...backend, url: await backend.url };
 }

@@ -24,10 +24,10 @@ export function spawnBackend(variables: Record<string, string>) {
     );
   });
 
-  function stop(signal: NodeJS.Signals) {
+  function stopProcess(signal: NodeJS.Signals) {
     child.kill(signal);
     return exitCode;
   }
 
-  return { processId: child.pid, url, logLines, stop };
+  return { processId: child.pid, url, logLines, stopProcess };
 }

@@ -1,8 +1,8 @@
-import { SCENARIO_CITY } from '@/dev/scenario-names';
+import { SCENARIO_POSITION } from '@/dev/scenario-names';
 import type { Position } from '@/domain/geo/position';
 import type { Settings } from '@/domain/settings';
 
-export const HOME = { lat: SCENARIO_CITY.lat, lon: SCENARIO_CITY.lon, label: 'Oklahoma City, Oklahoma' };
+export const HOME = { ...SCENARIO_POSITION, label: 'Oklahoma City, Oklahoma' };
 
 interface StoredData {
   home: (Position & { label: string }) | null;

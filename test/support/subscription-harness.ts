@@ -14,7 +14,7 @@ import { createFakeClock } from './fake-clock';
 import { createMemoryStorage } from './memory-storage';
 import { createMemorySubscriptionApi } from './memory-subscription-api';
 
-export const TULSA_HOME = { lat: 36.15398, lon: -95.99277 };
+const TULSA_HOME = { lat: 36.15398, lon: -95.99277 };
 export const DALLAS = { lat: 32.77666, lon: -96.79699 };
 export const TORONTO = { lat: 43.65107, lon: -79.34702 };
 

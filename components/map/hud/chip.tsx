@@ -8,19 +8,28 @@ import { IconDisc } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { surfaces } from '@/components/ui/surfaces';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 
 interface ChipProps {
   /** The whole chip as one sentence, for a screen reader. */
   spokenLabel: string;
   icon: ReactElement;
   footer?: ReactNode;
+  onPress?: () => void;
   children: ReactNode;
 }
 
 /** The panel at the top of the map. */
-export function Chip({ spokenLabel, icon, footer, children }: ChipProps): ReactElement {
+export function Chip({ spokenLabel, icon, footer, onPress, children }: ChipProps): ReactElement {
+  const Container = onPress ? Touchable : View;
   return (
-    <View accessible role="summary" aria-label={spokenLabel} style={[surfaces.panel, styles.chip]}>
+    <Container
+      accessible
+      role={onPress ? 'button' : 'summary'}
+      onPress={onPress}
+      aria-label={spokenLabel}
+      style={[surfaces.panel, styles.chip]}
+    >
       <Row gap="md" style={styles.main}>
         <IconDisc>{icon}</IconDisc>
         <Column isFlexible>{children}</Column>
@@ -30,7 +39,7 @@ export function Chip({ spokenLabel, icon, footer, children }: ChipProps): ReactE
           {footer}
         </Row>
       )}
-    </View>
+    </Container>
   );
 }
 

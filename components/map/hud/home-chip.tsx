@@ -13,7 +13,7 @@ import type { Position } from '@/domain/geo/position';
 import type { Units } from '@/domain/settings';
 import { findApproachBearingDeg } from '@/domain/strikes/approach';
 import { NEARBY_RADIUS_KM, summarizeNearbyActivity } from '@/domain/strikes/nearby-activity';
-import type { RelativeStrike } from '@/domain/strikes/strike';
+import type { RelativeStrike, Strike } from '@/domain/strikes/strike';
 
 import { LiveBadge, MessageChip } from './chip';
 import { NearestStrikeChip } from './nearest-strike-chip';
@@ -27,14 +27,14 @@ function describeOlderStrike(
   return `Last: ${formatDistance(distanceKm, units)} ${direction}, ${formatAge(nowMs - strike.timeMs)}`;
 }
 
-/** The nearest strike or, without one, the reason. Missing data must never look like a calm sky. */
-export function HomeChip({
-  home,
-  dataStatus,
-}: {
+interface HomeChipProps {
   home: Position;
   dataStatus: DataStatus;
-}): ReactElement | null {
+  onSelectStrike: (strike: Strike) => void;
+}
+
+/** The nearest strike or, without one, the reason. Missing data must never look like a calm sky. */
+export function HomeChip({ home, dataStatus, onSelectStrike }: HomeChipProps): ReactElement | null {
   const { units } = useSettings().settings;
   const scene = useStore(useStores().strikeStore, (state) => state.sampledScene);
   const activity = summarizeNearbyActivity(scene, home);
@@ -47,6 +47,7 @@ export function HomeChip({
         approachBearingDeg={findApproachBearingDeg(scene, home)}
         isDataIncomplete={dataStatus === 'incomplete'}
         nowMs={scene.nowMs}
+        onPress={() => onSelectStrike(activity.nearest.strike)}
       />
     );
   }

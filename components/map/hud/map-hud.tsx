@@ -11,6 +11,7 @@ import { FIXED_LAYOUT_TEXT_SCALE, MaxTextScaleContext } from '@/components/ui/te
 import { useScreenPadding } from '@/components/ui/use-screen-padding';
 import { WarningBanner } from '@/components/warnings/warning-banner';
 import { formatClockTime } from '@/domain/format/time';
+import type { Strike } from '@/domain/strikes/strike';
 import type { RadarFrame } from '@/domain/weather/radar';
 
 import { FeedBanner } from './feed-banner';
@@ -43,6 +44,7 @@ interface MapHudProps {
   radarFrame?: RadarFrame;
   /** Hides everything except the banners. */
   isSheetOpen: boolean;
+  onSelectStrike: (strike: Strike) => void;
   onOpenSheet: (name: ToolbarSheetName | 'legend') => void;
 }
 
@@ -53,6 +55,7 @@ export function MapHud({
   scene,
   radarFrame,
   isSheetOpen,
+  onSelectStrike,
   onOpenSheet,
 }: MapHudProps): ReactElement {
   const isCompact = camera.size.height < sizes.compactWindowHeight;
@@ -63,7 +66,9 @@ export function MapHud({
     <MaxTextScaleContext value={isCompact ? COMPACT_TEXT_SCALE : FIXED_LAYOUT_TEXT_SCALE}>
       <EdgeStack edge="top">
         <WarningBanner />
-        {!isSheetOpen && <ModeChip mode={controls.mode} dataStatus={scene.dataStatus} />}
+        {!isSheetOpen && (
+          <ModeChip mode={controls.mode} dataStatus={scene.dataStatus} onSelectStrike={onSelectStrike} />
+        )}
         <FeedBanner />
         {!isSheetOpen && (
           <Row gap="sm" style={[styles.actions, styles.passThrough]}>

@@ -4,23 +4,24 @@ import type { DataStatus } from '@/client/strikes/strike-store';
 import { useHome } from '@/components/app-context';
 import type { MapMode } from '@/components/map/use-map-mode';
 import { Spinner } from '@/components/ui/icon';
+import type { Strike } from '@/domain/strikes/strike';
 
 import { MessageChip } from './chip';
 import { HomeChip } from './home-chip';
 import { HotspotChip } from './hotspot-chip';
 import { SharedStormChip } from './shared-storm-chip';
 
-export function ModeChip({
-  mode,
-  dataStatus,
-}: {
+interface ModeChipProps {
   mode: MapMode;
   dataStatus: DataStatus;
-}): ReactElement | null {
+  onSelectStrike: (strike: Strike) => void;
+}
+
+export function ModeChip({ mode, dataStatus, onSelectStrike }: ModeChipProps): ReactElement | null {
   const home = useHome();
   switch (mode.type) {
     case 'home':
-      return home && <HomeChip home={home} dataStatus={dataStatus} />;
+      return home && <HomeChip home={home} dataStatus={dataStatus} onSelectStrike={onSelectStrike} />;
     case 'searching':
       return (
         <MessageChip

@@ -24,6 +24,7 @@ interface NearestStrikeChipProps {
   approachBearingDeg: number | null;
   isDataIncomplete: boolean;
   nowMs: number;
+  onPress: () => void;
 }
 
 interface FooterNote {
@@ -63,6 +64,7 @@ export function NearestStrikeChip(props: NearestStrikeChipProps): ReactElement {
   return (
     <Chip
       spokenLabel={sentences.join('. ')}
+      onPress={props.onPress}
       icon={
         <View style={{ transform: [{ rotate: `${bearingDeg}deg` }] }}>
           <Icon glyph={Navigation2} color="bolt" />

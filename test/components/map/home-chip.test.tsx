@@ -7,6 +7,7 @@ import {
   buildStrikeNearHome,
   dispatchEvent,
   moveCamera,
+  pressControl,
   renderApp,
 } from '@/test/support/jest/render-app';
 import { HOME } from '@/test/support/stored-items';
@@ -93,4 +94,12 @@ test('a data gap is noted under a known nearest strike', async () => {
   await dispatchEvent(() => backend.sendStatus());
 
   expect(screen.getByLabelText(strikeAt4KmLabel)).toHaveTextContent(/Strike data incomplete/);
+});
+
+test('pressing the chip opens the card of the nearest strike', async () => {
+  await renderApp({ strikes: [strikeAt4Km] });
+
+  await pressControl(strikeAt4KmLabel);
+
+  expect(screen.getByText('NW 315°')).toBeOnTheScreen();
 });
