@@ -94,7 +94,9 @@ export function drawBaseMap(
   const countries = isDetailed ? geography.countries : geography.coarseCountries;
   drawOutlines(context, viewport, countries, { stroke: mapColors.border, fill: mapColors.land });
   if (isDetailed)
-    drawOutlines(context, viewport, geography.counties, { stroke: applyOpacity(mapColors.border, 0.6) });
+    drawOutlines(context, viewport, geography.counties, {
+      stroke: applyOpacity(mapColors.border, Math.min(0.35 * devicePixelRatio, 1)),
+    });
   drawOutlines(context, viewport, geography.states, { stroke: mapColors.border });
   drawCityLabels(context, viewport, cities, camera.zoom);
 }
