@@ -10,7 +10,7 @@ const STATUS_INTERVAL_MS = 5 * SECOND_MS;
 /** Longer than a history response can be stale, so that the backlog and the history overlap. */
 const BACKLOG_DURATION_MS = 30 * SECOND_MS;
 
-interface LiveFeed {
+export interface LiveFeed {
   addClient: (socket: WebSocket) => void;
   publishStrike: (strike: StrikeRecord) => void;
   stop: () => void;
@@ -20,12 +20,14 @@ function encodeMessage(message: FeedMessage): Buffer {
   return Buffer.from(JSON.stringify(message));
 }
 
-export function startLiveFeed(clock: Clock, getUpstreamStatus: () => UpstreamStatus): LiveFeed {
+/** `phase`, from 0 to 1, advances the batches by that fraction of their interval. */
+export function startLiveFeed(clock: Clock, getUpstreamStatus: () => UpstreamStatus, phase = 0): LiveFeed {
   const clients = createFeedClients();
   let pendingStrikes: StrikeRecord[] = [];
   let backlog: { sentAtMs: number; strikes: StrikeRecord[] }[] = [];
   let backlogMessage: Buffer | null = null;
   let lastStatus = createStatus();
+  let batchTimer = setTimeout(sendBatch, BATCH_INTERVAL_MS * (1 - phase));
 
   function createStatus(): Extract<FeedMessage, { type: 'status' }> {
     return { type: 'status', serverTimeMs: clock.getNowMs(), upstreamStatus: getUpstreamStatus() };
@@ -52,11 +54,12 @@ export function startLiveFeed(clock: Clock, getUpstreamStatus: () => UpstreamSta
     backlogMessage = null;
   }
 
-  const batchTimer = setInterval(() => {
+  function sendBatch(): void {
+    batchTimer = setTimeout(sendBatch, BATCH_INTERVAL_MS);
     broadcastPendingStrikes();
     broadcastStatusIfDue();
     expireBacklog();
-  }, BATCH_INTERVAL_MS);
+  }
 
   return {
     addClient: (socket) => {

@@ -10,7 +10,7 @@ import { startPeriodicTask } from '@/server/periodic-task';
 
 import { startBlitzortungClient } from './blitzortung-client';
 import { registerHistoryRoute } from './history-route';
-import { startLiveFeed } from './live-feed';
+import { startStaggeredFeed } from './staggered-feed';
 import { createStrikeIntake } from './strike-intake';
 import { startStrikeWriter } from './strike-writer';
 
@@ -39,7 +39,7 @@ export function registerStrikes(
     feed.publishStrike(strike);
     writer.enqueueStrike(strike);
   });
-  const feed = startLiveFeed(clock, intake.getUpstreamStatus);
+  const feed = startStaggeredFeed(clock, intake.getUpstreamStatus);
   const writer = startStrikeWriter(pool, clock, server.log);
   const upstreamClient =
     blitzortungUrls &&

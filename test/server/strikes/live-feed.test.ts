@@ -3,6 +3,7 @@ import { EventEmitter } from 'node:events';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
 import { startLiveFeed } from '@/server/strikes/live-feed';
+import { startStaggeredFeed } from '@/server/strikes/staggered-feed';
 import { buildStrikeRecord } from '@/test/support/strike-builders';
 
 const FIRST_STRIKE = buildStrikeRecord({ lat: 10 });
@@ -101,4 +102,18 @@ test('a client that answers no ping is disconnected after 60 s', () => {
   socket.ping = vi.fn();
   vi.advanceTimersByTime(60_000);
   expect(socket.terminate).toHaveBeenCalledOnce();
+});
+
+test('a staggered feed sends a strike to one more group every 50 ms', () => {
+  const feed = startStaggeredFeed({ getNowMs: Date.now }, () => 'live');
+  onTestFinished(feed.stop);
+  const clients = Array.from({ length: 8 }, () => connectFakeSocket(feed));
+
+  feed.publishStrike(FIRST_STRIKE);
+  const deliveryCounts = Array.from({ length: 5 }, () => {
+    vi.advanceTimersByTime(50);
+    return clients.flatMap(({ messages }) => messages).length;
+  });
+
+  expect(deliveryCounts).toEqual([2, 4, 6, 8, 8]);
 });
