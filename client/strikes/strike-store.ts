@@ -38,10 +38,10 @@ export function createStrikeStore(clock: Clock): StrikeStore {
     },
     sampleScene: () => {
       const nowMs = clock.getNowMs();
-      // A time from the backend, so that a jump of the device's clock cannot remove current strikes.
-      const confirmedTimeMs = get().lastLiveMs ?? 0;
-      const strikes = selectStrikesSince(get().latestScene.strikes, confirmedTimeMs - MAX_STRIKE_AGE_MS);
-      set(createSceneState({ strikes, nowMs }));
+      const { strikes } = get().latestScene;
+      // Limited by the newest strike, so that a jump of the device's clock cannot remove current strikes.
+      const expiryMs = Math.min(nowMs, strikes.at(-1)?.timeMs ?? nowMs) - MAX_STRIKE_AGE_MS;
+      set(createSceneState({ strikes: selectStrikesSince(strikes, expiryMs), nowMs }));
     },
   }));
 }
