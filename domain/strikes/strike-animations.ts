@@ -15,7 +15,7 @@ import { FLASH_MAX_AGE_MS } from './strike-age';
 import { findIndexAtTime, findStrikesNear, type StrikeList } from './strike-list';
 
 // These limits keep a dense storm readable, and the cost of a frame independent of the strike count.
-const MAX_FLASH_COUNT = 80;
+const MAX_FLASH_COUNT = 60;
 const MAX_NEWEST_RING_COUNT = 10;
 const RING_SAMPLING_INTERVAL_MS = 12 * SECOND_MS;
 const MAX_ARRIVING_RING_COUNT = 5;

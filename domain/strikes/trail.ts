@@ -12,7 +12,7 @@ export interface TrailBand {
 }
 
 /** Dots within one cell would cover each other, so each cell keeps one. */
-const CELL_SIZE_DP = 2;
+const CELL_SIZE_DP = 2.5;
 
 function countCells(lengthDp: number): number {
   return Math.ceil(lengthDp / CELL_SIZE_DP);

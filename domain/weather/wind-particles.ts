@@ -5,7 +5,7 @@ import { createRandomGenerator } from '@/domain/random';
 
 import { sampleWind, type WindField } from './wind-field';
 
-const PARTICLE_SPACING_DP = 36;
+const PARTICLE_SPACING_DP = 42;
 /** The distance that a particle travels in its lifetime, for each metre per second of wind. */
 const TRAVEL_DP_PER_WIND_SPEED = 8;
 

@@ -26,11 +26,11 @@ test('a strike just outside the view has a ring, which can extend into it', () =
   expect(selectAnimations([buildStrike({ distanceKm: 130, bearingDeg: 90 })]).rings).toHaveLength(1);
 });
 
-test('a storm of 9,000 strikes in 3 minutes has at most 26 rings and 80 flashes', () => {
+test('a storm of 9,000 strikes in 3 minutes has at most 26 rings and 60 flashes', () => {
   const { rings, flashes } = selectAnimations(denseStorm);
 
   expect(rings.length).toBeLessThanOrEqual(26);
-  expect(flashes).toHaveLength(80);
+  expect(flashes).toHaveLength(60);
 });
 
 test('in a dense storm, a ring that is about to reach home is kept', () => {
