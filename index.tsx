@@ -51,7 +51,4 @@ const storesPromise = registerApp({
   CaptureView: NativeCaptureView,
 });
 
-defineLocationTask(
-  backgroundLocation,
-  storesPromise.then(({ subscriptionStore }) => subscriptionStore),
-);
+defineLocationTask(backgroundLocation, storesPromise);

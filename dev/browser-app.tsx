@@ -30,13 +30,7 @@ const storesPromise = registerApp({
   BaseMap: createFakeBaseMap(cityIndex, () => outcomeStore.getState()['base map']),
 });
 
-defineLocationTask(
-  phone.services.backgroundLocation,
-  storesPromise.then(({ subscriptionStore }) => subscriptionStore),
-);
+defineLocationTask(phone.services.backgroundLocation, storesPromise);
 
-void storesPromise.then((stores) => {
-  createRoot(document.getElementById('panel') as HTMLElement).render(
-    <DevPanel phone={phone} stores={stores} />,
-  );
-});
+const panelRoot = createRoot(document.getElementById('panel') as HTMLElement);
+storesPromise.then((stores) => panelRoot.render(<DevPanel phone={phone} stores={stores} />), console.error);

@@ -11,13 +11,16 @@ export const LAYER_STATUS_TEXTS: Partial<Record<LayerStatus, string>> = {
   'not-configured': 'Currently unavailable',
 };
 
-/** Shows one toast for an outage, however many retries fail before the layer recovers or is turned off. */
-export function useFailureToast(status: LayerStatus, message: string): void {
+/**
+ * Shows one toast for an outage, however many retries fail before the layer recovers or is turned off.
+ * It waits while `isDeferred`, as when it would cover a sheet.
+ */
+export function useFailureToast(status: LayerStatus, message: string, isDeferred: boolean): void {
   const showToast = useShowToast();
   const hasShownToast = useRef(false);
   useEffect(() => {
-    if (status === 'loading') return;
+    if (status === 'loading' || isDeferred) return;
     if (status === 'failed' && !hasShownToast.current) showToast(message);
     hasShownToast.current = status === 'failed';
-  }, [status, message, showToast]);
+  }, [status, message, isDeferred, showToast]);
 }

@@ -43,6 +43,7 @@ function SizedMapScreen({ start, size }: { start: MapStart; size: Size }): React
   const observer = useStore(useStores().thunderStore, (state) => state.observerOverride) ?? home;
   const logoInset = useLogoInset();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const isSheetOpen = sheet !== null;
   const selection = sheet?.name === 'strike' ? sheet : null;
 
   const camera = useMapCamera(
@@ -57,8 +58,8 @@ function SizedMapScreen({ start, size }: { start: MapStart; size: Size }): React
   const radar = useRadar(camera.idleViewport, isLive && settings.radarOn);
   const wind = useWind(camera, isLive && settings.windOn);
   const warnings = useActiveWarnings();
-  useFailureToast(radar.status, 'Radar isn’t available right now.');
-  useFailureToast(wind.status, 'Wind isn’t available right now.');
+  useFailureToast(radar.status, 'Radar isn’t available right now.', isSheetOpen);
+  useFailureToast(wind.status, 'Wind isn’t available right now.', isSheetOpen);
 
   const closeSheet = (): void => setSheet(null);
 
@@ -104,7 +105,7 @@ function SizedMapScreen({ start, size }: { start: MapStart; size: Size }): React
           controls={controls}
           scene={scene}
           radarFrame={radar.layer?.frame}
-          isSheetOpen={sheet !== null}
+          isSheetOpen={isSheetOpen}
           onSelectStrike={openStrikeSheet}
           onOpenSheet={(name) => (name === 'share' ? openShareSheet() : setSheet({ name }))}
         />

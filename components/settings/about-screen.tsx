@@ -59,7 +59,7 @@ const CREDITS = [
   {
     glyph: Zap,
     title: 'Lightning',
-    detail: 'Blitzortung.org and its volunteers, CC BY-SA 4.0',
+    detail: 'Blitzortung.org, CC BY-SA 4.0',
     url: 'https://www.blitzortung.org/',
   },
   {
@@ -71,7 +71,7 @@ const CREDITS = [
   {
     glyph: CloudRain,
     title: 'Radar',
-    detail: 'RainViewer or LibreWXR, as named on the map',
+    detail: 'RainViewer or LibreWXR',
     url: 'https://www.rainviewer.com/',
   },
   { glyph: Wind, title: 'Wind', detail: 'Derived from NOAA GFS', url: 'https://www.noaa.gov/' },

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/components/app-context';
@@ -12,10 +12,12 @@ import { useAnnouncement } from './use-announcement';
 import { useScreenPadding } from './use-screen-padding';
 
 const TOAST_DURATION_MS = 5 * SECOND_MS;
+/** Clears the map's toolbar, histogram and credits. */
+const BOTTOM_OFFSET = 184;
 
 export function ToastHost(): ReactElement | null {
   const { messages, dismissToast } = useStore(useStores().toastStore);
-  const { paddingTop } = useScreenPadding();
+  const { paddingBottom } = useScreenPadding();
   const message = messages[0];
   useAnnouncement(message);
 
@@ -29,9 +31,9 @@ export function ToastHost(): ReactElement | null {
   return (
     <Animated.View
       key={message}
-      entering={FadeInUp}
+      entering={FadeIn}
       role="status"
-      style={[styles.toast, { top: paddingTop }]}
+      style={[styles.toast, { bottom: paddingBottom + BOTTOM_OFFSET }]}
     >
       <Text variant="bodyStrong" color="background" isCentered>
         {message}
@@ -43,8 +45,8 @@ export function ToastHost(): ReactElement | null {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    alignSelf: 'center',
+    maxWidth: '90%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.panel,

@@ -35,7 +35,8 @@ test('opened links', async ({ app, saveScreenshot }) => {
   await saveScreenshot('rain-without-home');
 });
 
-test('link without coordinates', async ({ app, saveScreenshot }) => {
+test('link without coordinates', async ({ app, backend, saveScreenshot }) => {
+  await backend.startScenario('quiet');
   await app.launch({ path: '/storm?lat=north' });
   await expect(app.getText('That link doesn’t say')).toBeVisible();
   await saveScreenshot('link-unusable');

@@ -88,7 +88,10 @@ export async function createPhone(serviceOverrides = {}) {
       appLifecycle,
       homeStore,
     });
-    defineLocationTask(services.backgroundLocation, storePromise);
+    defineLocationTask(
+      services.backgroundLocation,
+      storePromise.then((subscriptionStore) => ({ subscriptionStore })),
+    );
     store = await storePromise;
   }
   await restartApp();

@@ -27,7 +27,7 @@ export function ModeChip({ mode, dataStatus, onSelectStrike }: ModeChipProps): R
         <MessageChip
           icon={<Spinner color="bolt" />}
           title="Listening for storms…"
-          detail="The map flies there as soon as strikes arrive."
+          detail="Waiting for the first strikes"
         />
       );
     case 'hotspot':

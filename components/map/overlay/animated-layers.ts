@@ -3,7 +3,6 @@ import type { Strike } from '@/domain/strikes/strike';
 import type { StrikeAnimations } from '@/domain/strikes/strike-animations';
 import type { WindParticle } from '@/domain/weather/wind-particles';
 
-import { drawApproachGlow } from './approach-layer';
 import { drawFlashes } from './flash-layer';
 import type { Frame } from './frame';
 import { drawObserver } from './observer-layer';
@@ -15,7 +14,6 @@ import { drawWind } from './wind-layer';
 export interface AnimatedLayers extends StrikeAnimations {
   observer: Position | null;
   rangeRings: RangeRings | null;
-  approachBearingDeg: number | null;
   selectedStrike?: Strike;
   windParticles?: WindParticle[];
 }
@@ -23,9 +21,8 @@ export interface AnimatedLayers extends StrikeAnimations {
 /** All the JavaScript of one animation frame, from the bottom layer to the top. */
 export function drawAnimatedLayers(frame: Frame, layers: AnimatedLayers): void {
   'worklet';
-  const { observer, rangeRings, approachBearingDeg, selectedStrike, windParticles } = layers;
+  const { observer, rangeRings, selectedStrike, windParticles } = layers;
   if (windParticles && !frame.isMotionReduced) drawWind(frame, windParticles);
-  if (observer && approachBearingDeg !== null) drawApproachGlow(frame, observer, approachBearingDeg);
   drawThunderRings(frame, layers.rings);
   if (observer && rangeRings) drawRangeRings(frame, observer, rangeRings);
   drawFlashes(frame, layers.flashes);

@@ -1,3 +1,5 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+
 import { colors, strikeColors } from '@/components/theme';
 import {
   computeDpPerKm,
@@ -5,10 +7,10 @@ import {
   projectPosition,
   type ScreenPoint,
   type Size,
+  type Viewport,
 } from '@/domain/geo/camera';
 import { RADIANS_PER_DEGREE, type Position } from '@/domain/geo/position';
 
-import type { Frame } from './frame';
 import { createGlowPaint, drawGlow } from './paints';
 
 const RADIUS_TO_VIEW_WIDTH = 0.5;
@@ -16,9 +18,7 @@ const RADIUS_TO_VIEW_WIDTH = 0.5;
 const EDGE_OFFSET_DP = 16;
 /** Further out, the edge of the view is a continent away from the storm. */
 const MIN_DP_PER_KM = 0.4;
-const MEAN_OPACITY = 0.72;
-const PULSE_AMPLITUDE = 0.07;
-const PULSE_PERIOD_MS = 4000;
+const OPACITY = 0.66;
 
 // Translucent amber looks olive on the blue map, so the glow turns orange as it fades.
 const glowPaint = createGlowPaint(colors.approach, strikeColors.recent);
@@ -32,9 +32,13 @@ function computeDistanceToEdge(size: Size, origin: ScreenPoint, direction: Scree
 }
 
 /** Lights the edge of the view at `bearingDeg` from the observer, while the observer is in view. */
-export function drawApproachGlow(frame: Frame, observer: Position, bearingDeg: number): void {
+export function drawApproachGlow(
+  canvas: SkCanvas,
+  viewport: Viewport,
+  observer: Position,
+  bearingDeg: number,
+): void {
   'worklet';
-  const { canvas, viewport, nowMs, isMotionReduced } = frame;
   const origin = projectPosition(viewport, observer);
   if (!isPointInView(viewport, origin, -1) || computeDpPerKm(viewport, observer.lat) < MIN_DP_PER_KM) return;
   const bearing = bearingDeg * RADIANS_PER_DEGREE;
@@ -45,6 +49,5 @@ export function drawApproachGlow(frame: Frame, observer: Position, bearingDeg: n
     y: origin.y + direction.y * distance,
     radius: viewport.width * RADIUS_TO_VIEW_WIDTH,
   };
-  const pulse = isMotionReduced ? 0 : Math.sin((2 * Math.PI * nowMs) / PULSE_PERIOD_MS);
-  drawGlow(canvas, glow, glowPaint, MEAN_OPACITY + PULSE_AMPLITUDE * pulse);
+  drawGlow(canvas, glow, glowPaint, OPACITY);
 }

@@ -15,6 +15,7 @@ import type { Warning } from '@/domain/warnings/warning';
 import type { WindParticle } from '@/domain/weather/wind-particles';
 
 import { drawAnimatedLayers } from './animated-layers';
+import { drawApproachGlow } from './approach-layer';
 import { drawRadar, type RadarLayer } from './radar-layer';
 import { LABEL_FONT_SIZE, layOutRangeRings } from './range-ring-layer';
 import { drawTrail } from './trail-layer';
@@ -70,7 +71,9 @@ export function MapOverlay(props: MapOverlayProps): ReactElement {
   const lowerPicture = useDerivedValue(() => {
     const canvas = recorder.beginRecording();
     const trailRecording = trail.get();
+    const bearingDeg = rangeUnits ? approachBearingDeg.get() : null;
     if (radar) drawRadar(canvas, viewport.get(), radar);
+    if (observer && bearingDeg !== null) drawApproachGlow(canvas, viewport.get(), observer, bearingDeg);
     if (warnings) drawWarningAreas(canvas, viewport.get(), warnings);
     if (trailRecording) drawTrail(canvas, viewport.get(), trailRecording);
     return recorder.finishRecordingAsPicture();
@@ -82,7 +85,6 @@ export function MapOverlay(props: MapOverlayProps): ReactElement {
       { canvas, viewport: viewport.get(), nowMs: sceneTimeMs.get(), isMotionReduced },
       {
         ...animations.get(),
-        approachBearingDeg: rangeUnits ? approachBearingDeg.get() : null,
         observer,
         rangeRings,
         selectedStrike,

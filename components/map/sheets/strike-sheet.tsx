@@ -51,8 +51,7 @@ function PlayControl({ relativeStrike }: { relativeStrike: RelativeStrike }): Re
   const { soundOn } = useSettings().settings;
   const enableSound = useEnableSound();
 
-  if (isPhoneMuted)
-    return <Notice glyph={VolumeX} message="Your phone is muted. Unmute it to hear thunder." />;
+  if (isPhoneMuted) return <Notice glyph={VolumeX} message="Your phone is muted, so thunder is silent." />;
   if (!soundOn)
     return <Button variant="secondary" glyph={Volume2} label="Turn on thunder sound" onPress={enableSound} />;
   return (

@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 
 import { drawAnimatedLayers } from '@/components/map/overlay/animated-layers';
+import { drawApproachGlow } from '@/components/map/overlay/approach-layer';
 import { drawRadar } from '@/components/map/overlay/radar-layer';
 import { drawTrail, needsNewRecording } from '@/components/map/overlay/trail-layer';
 import { drawWarningAreas } from '@/components/map/overlay/warning-layer';
@@ -11,6 +12,7 @@ const UI_THREAD_FUNCTIONS = {
   convertRegionToCamera,
   createViewport,
   drawAnimatedLayers,
+  drawApproachGlow,
   drawRadar,
   drawTrail,
   drawWarningAreas,
