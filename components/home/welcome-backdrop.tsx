@@ -11,7 +11,7 @@ import { EdgeFade } from '@/components/ui/edge-fade';
 import type { Size } from '@/domain/geo/camera';
 
 const STORM_ZOOM = 7.8;
-const FADE_HEIGHT = 110;
+const FADE_TO_HEIGHT_RATIO = 0.25;
 const RING_RADII = [36, 84, 140, 204, 276];
 
 function RingArtwork({ width, height }: Size): ReactElement {
@@ -47,7 +47,7 @@ export function WelcomeBackdrop({ size }: { size: Size }): ReactElement {
   return (
     <>
       <RingArtwork {...size} />
-      <EdgeFade edge="bottom" height={FADE_HEIGHT} />
+      <EdgeFade edge="bottom" height={size.height * FADE_TO_HEIGHT_RATIO} />
       {hotspot && (
         <Animated.View entering={FadeIn} style={StyleSheet.absoluteFill}>
           <HeaderMap
@@ -57,7 +57,7 @@ export function WelcomeBackdrop({ size }: { size: Size }): ReactElement {
           />
         </Animated.View>
       )}
-      <EdgeFade edge="top" height={FADE_HEIGHT} />
+      <EdgeFade edge="top" height={size.height * FADE_TO_HEIGHT_RATIO} />
     </>
   );
 }

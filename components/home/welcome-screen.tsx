@@ -10,6 +10,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '@/components/theme';
 import { Button } from '@/components/ui/button';
+import { EdgeFade } from '@/components/ui/edge-fade';
 import { Icon } from '@/components/ui/icon';
 import { Logo } from '@/components/ui/logo';
 import { MeasuredView } from '@/components/ui/measured-view';
@@ -34,47 +35,50 @@ export function WelcomeScreen(): ReactElement {
   );
 
   return (
-    <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
-      <MeasuredView style={[styles.backdrop, { minHeight: paddingTop }]}>
-        {(size) => size.height >= sizes.minBackdrop && <WelcomeBackdrop size={size} />}
-      </MeasuredView>
-      <Column gap="lg" style={[styles.content, { paddingBottom }]}>
-        <Row gap="sm">
-          <Logo size={sizes.iconHero} />
-          <Text variant="heading">Afterflash</Text>
-        </Row>
-        <Text variant="hero" role="heading">
-          {'See the flash.\nHear it arrive.'}
-        </Text>
-        <Column gap="sm">
-          {FEATURES.map(({ glyph, text }) => (
-            <Row key={text} gap="sm">
-              <Icon glyph={glyph} color="accent" size={sizes.iconSmall} />
-              <Text color="textSecondary">{text}</Text>
-            </Row>
-          ))}
+    <>
+      <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
+        <MeasuredView style={[styles.backdrop, { minHeight: paddingTop }]}>
+          {(size) => size.height >= sizes.minBackdrop && <WelcomeBackdrop size={size} />}
+        </MeasuredView>
+        <Column gap="lg" style={[styles.content, { paddingBottom }]}>
+          <Row gap="sm">
+            <Logo size={sizes.iconHero} />
+            <Text variant="heading">Afterflash</Text>
+          </Row>
+          <Text variant="hero" role="heading">
+            {'See the flash.\nHear it arrive.'}
+          </Text>
+          <Column gap="sm">
+            {FEATURES.map(({ glyph, text }) => (
+              <Row key={text} gap="sm">
+                <Icon glyph={glyph} color="accent" size={sizes.iconSmall} />
+                <Text color="textSecondary">{text}</Text>
+              </Row>
+            ))}
+          </Column>
+          <Column gap="md" style={styles.actions}>
+            {failureMessage && <Notice glyph={LocateOff} message={failureMessage} />}
+            <Button
+              label={isLocating ? 'Finding you…' : 'Use my location'}
+              glyph={LocateFixed}
+              variant={failureMessage ? 'secondary' : 'primary'}
+              isBusy={isLocating}
+              onPress={locateDevice}
+            />
+            <Button
+              label="Search for a place"
+              glyph={Search}
+              variant={failureMessage ? 'primary' : 'secondary'}
+              onPress={() => router.navigate('/set-home')}
+            />
+          </Column>
+          <Text variant="footnote" color="textMuted" isCentered>
+            For storm-watching. Not an emergency service.
+          </Text>
         </Column>
-        <Column gap="md" style={styles.actions}>
-          {failureMessage && <Notice glyph={LocateOff} message={failureMessage} />}
-          <Button
-            label={isLocating ? 'Finding you…' : 'Use my location'}
-            glyph={LocateFixed}
-            variant={failureMessage ? 'secondary' : 'primary'}
-            isBusy={isLocating}
-            onPress={locateDevice}
-          />
-          <Button
-            label="Search for a place"
-            glyph={Search}
-            variant={failureMessage ? 'primary' : 'secondary'}
-            onPress={() => router.navigate('/set-home')}
-          />
-        </Column>
-        <Text variant="footnote" color="textMuted" isCentered>
-          For storm-watching. Not an emergency service.
-        </Text>
-      </Column>
-    </ScrollView>
+      </ScrollView>
+      <EdgeFade edge="top" height={paddingTop} />
+    </>
   );
 }
 

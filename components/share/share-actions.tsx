@@ -24,7 +24,7 @@ import { useAnnouncement } from '@/components/ui/use-announcement';
 const ACTION_HEIGHT = 76;
 
 const ERROR_MESSAGES: Partial<Record<ExportStatus['type'], string>> = {
-  'storage-full': 'Storage is full. Free up space first.',
+  'storage-full': 'Storage is full. Free up space.',
   failed: 'That didn’t work. Try again.',
 };
 
@@ -58,8 +58,8 @@ function RecordingProgress({ progress, onCancel }: { progress: number; onCancel:
         aria-label="Recording clip"
         aria-valuetext={`${percent}%`}
       >
-        <Text variant="captionStrong" numberOfLines={1} hasTabularDigits>
-          Recording… {percent}%
+        <Text variant="captionStrong" maxFontSizeMultiplier={1} hasTabularDigits>
+          Recording {percent}%
         </Text>
         <View style={styles.track}>
           <View style={[styles.track, styles.fill, { width: `${percent}%` }]} />

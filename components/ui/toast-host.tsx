@@ -7,7 +7,7 @@ import { useStores } from '@/components/app-context';
 import { colors, radii, shadows, spacing } from '@/components/theme';
 import { SECOND_MS } from '@/domain/time';
 
-import { Text } from './text';
+import { FIXED_LAYOUT_TEXT_SCALE, Text } from './text';
 import { useAnnouncement } from './use-announcement';
 import { useScreenPadding } from './use-screen-padding';
 
@@ -35,7 +35,12 @@ export function ToastHost(): ReactElement | null {
       role="status"
       style={[styles.toast, { bottom: paddingBottom + BOTTOM_OFFSET }]}
     >
-      <Text variant="bodyStrong" color="background" isCentered>
+      <Text
+        variant="bodyStrong"
+        color="background"
+        maxFontSizeMultiplier={FIXED_LAYOUT_TEXT_SCALE}
+        isCentered
+      >
         {message}
       </Text>
     </Animated.View>

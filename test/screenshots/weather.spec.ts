@@ -14,6 +14,8 @@ test('layers', async ({ app, saveScreenshot }) => {
   await saveScreenshot('layers-all-at-home');
   await app.pressButton('most active storm');
   await app.page.waitForResponse(/radar\/.*\.png/);
+  // The layer changes once every tile of the view has arrived.
+  await app.page.waitForTimeout(3000);
   await saveScreenshot('layers-all-on-dense-storm');
 });
 

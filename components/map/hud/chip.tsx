@@ -67,9 +67,9 @@ export function MessageChip({ icon, title, detail, badge }: MessageChipProps): R
 /** One large number with a small unit. */
 export function ChipFigure({ value, unit }: { value: string; unit: string }): ReactElement {
   return (
-    <Text variant="figure">
+    <Text variant="figure" maxFontSizeMultiplier={1}>
       {value}
-      <Text variant="smallFigure" color="textSecondary">
+      <Text variant="smallFigure" color="textSecondary" maxFontSizeMultiplier={1}>
         {` ${unit}`}
       </Text>
     </Text>

@@ -22,7 +22,7 @@ export function LegendSheet({ onClose }: { onClose: () => void }): ReactElement 
   return (
     <Sheet title="Reading the map" onClose={onClose}>
       <Column gap="md" style={surfaces.raisedCard}>
-        <Row>
+        <Row gap="xs" style={styles.samples}>
           {AGE_SAMPLES.map(({ color, colorName, diameter, label }) => (
             <Column key={label} isFlexible accessible aria-label={`${colorName}: ${label}`}>
               <View style={styles.dotFrame}>
@@ -73,6 +73,7 @@ export function LegendSheet({ onClose }: { onClose: () => void }): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  samples: { alignItems: 'flex-start' },
   dotFrame: { height: sizes.iconLarge + spacing.sm, alignItems: 'center', justifyContent: 'center' },
   dot: { aspectRatio: 1, borderRadius: radii.round },
 });

@@ -108,6 +108,6 @@ export function StrikeSheet({ strike, observer, onClose }: StrikeSheetProps): Re
 
 const styles = StyleSheet.create({
   facts: { flexWrap: 'wrap', rowGap: spacing.sm },
-  fact: { flexGrow: 1 },
+  fact: { flexGrow: 1, paddingHorizontal: spacing.xs },
   divider: { borderRightWidth: sizes.border, borderRightColor: colors.hairline },
 });

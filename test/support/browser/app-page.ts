@@ -51,8 +51,10 @@ export class AppPage {
   }
 
   async pressButton(name: string | RegExp) {
+    const button = this.getRole('button', name);
+    await button.waitFor();
     await this.waitForStableLayout();
-    await this.getRole('button', name).click();
+    await button.click();
   }
 
   async readCamera(): Promise<Camera> {
