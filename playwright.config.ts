@@ -29,7 +29,9 @@ export default defineConfig<{ textScale: number }>({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'tests', testDir: 'test/acceptance' },
+    // The checks that measure a delay run first, without another browser competing for the processor.
+    { name: 'timed', testDir: 'test/acceptance', grep: /@timed/, workers: 1 },
+    { name: 'tests', testDir: 'test/acceptance', grepInvert: /@timed/, dependencies: ['timed'] },
     { ...screenshots, name: 'phone', use: { deviceScaleFactor: 2 } },
     { ...screenshots, name: 'small-phone', use: { deviceScaleFactor: 2, viewport: SMALL_PHONE } },
     { ...screenshots, name: 'large-phone', use: { viewport: LARGE_PHONE } },

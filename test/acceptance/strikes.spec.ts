@@ -4,7 +4,7 @@ import { computeDestination } from '@/domain/geo/position';
 import { convertNsToMs } from '@/domain/strikes/feed-messages';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { test } from '@/test/support/browser/fixtures';
-import { readColorName, readScreenColor } from '@/test/support/browser/screen-colors';
+import { readColorName, readScreenColor, waitForWhitePixel } from '@/test/support/browser/screen-colors';
 import { HOME } from '@/test/support/stored-items';
 
 const NEAR_POSITION = computeDestination(HOME, 6.86, 90);
@@ -21,18 +21,26 @@ function recordSoundStarts() {
   Object.assign(window, { soundStartsMs });
 }
 
-test('check 2: a strike appears as a white dot within 2 s', async ({ app, backend, page }) => {
+test('check 2: a strike appears as a white dot within 2 s @timed', async ({ app, backend, page }) => {
   await app.launch();
   await app.waitForMap();
   const point = await app.locatePosition(NEAR_POSITION);
+  // A first strike makes the software renderer compile its shaders, which takes seconds on a busy machine.
+  await backend.emitStrikes([FAR_POSITION]);
+  await waitForWhitePixel(page, await app.locatePosition(FAR_POSITION));
   expect(await readColorName(page, point)).toBe('dark');
 
-  await backend.emitStrikes([NEAR_POSITION]);
+  const [strike] = await backend.emitStrikes([NEAR_POSITION]);
 
-  await expect.poll(() => readColorName(page, point), { timeout: 2000, intervals: [50] }).toBe('white');
+  const delayMs = (await waitForWhitePixel(page, point)) - convertNsToMs(strike.timeNs);
+  expect(delayMs).toBeLessThan(2000);
 });
 
-test('check 2: the thunder of a strike 6.86 km away plays 20 s after it', async ({ app, backend, page }) => {
+test('check 2: the thunder of a strike 6.86 km away plays 20 s after it @timed', async ({
+  app,
+  backend,
+  page,
+}) => {
   await page.addInitScript(recordSoundStarts);
   await app.launch();
   await app.waitForMap();

@@ -39,7 +39,7 @@ test('link without coordinates', async ({ app, backend, saveScreenshot }) => {
   await backend.startScenario('quiet');
   await app.launch({ path: '/storm?lat=north' });
   await expect(app.getText('That link doesn’t say')).toBeVisible();
-  await saveScreenshot('link-unusable');
+  await saveScreenshot('link-unusable', 0);
 });
 
 test('web page', async ({ app, page, saveScreenshot }) => {

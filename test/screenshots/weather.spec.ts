@@ -15,15 +15,18 @@ test('layers', async ({ app, saveScreenshot }) => {
   await app.pressButton('most active storm');
   await app.page.waitForResponse(/radar\/.*\.png/);
   // The layer changes once every tile of the view has arrived.
-  await app.page.waitForTimeout(3000);
-  await saveScreenshot('layers-all-on-dense-storm');
+  await saveScreenshot('layers-all-on-dense-storm', 4000);
 });
 
 test('radar failed', async ({ app, backend, saveScreenshot }) => {
   backend.radarProvider.setOutcome('failure');
-  await app.launch({ settings: { radarOn: true } });
+  await app.launch();
+  await app.waitForMap();
+  await app.pressButton('Layers');
+  await app.getRole('switch', 'Rain radar').click();
+  await app.pressButton('Close');
   await expect(app.getText('Radar isn’t available')).toBeVisible();
-  await saveScreenshot('layers-radar-failed');
+  await saveScreenshot('layers-radar-failed', 0);
 });
 
 test('wind failed and radar not configured', async ({ app, backend, saveScreenshot }) => {

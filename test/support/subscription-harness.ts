@@ -79,7 +79,7 @@ export async function createPhone(serviceOverrides = {}) {
   async function restartApp() {
     appProcess.remainingCallCount = 0;
     appProcess = { remainingCallCount: Infinity };
-    const storePromise = loadSubscriptionStore({
+    const storesPromise = loadSubscriptionStore({
       storage: bindToProcess(services.storage, appProcess),
       pushService: bindToProcess(services.pushService, appProcess),
       backgroundLocation: bindToProcess(services.backgroundLocation, appProcess),
@@ -87,12 +87,9 @@ export async function createPhone(serviceOverrides = {}) {
       createUuid: () => `device-${++uuidCount}`,
       appLifecycle,
       homeStore,
-    });
-    defineLocationTask(
-      services.backgroundLocation,
-      storePromise.then((subscriptionStore) => ({ subscriptionStore })),
-    );
-    store = await storePromise;
+    }).then((subscriptionStore) => ({ subscriptionStore }));
+    defineLocationTask(services.backgroundLocation, storesPromise);
+    store = (await storesPromise).subscriptionStore;
   }
   await restartApp();
 

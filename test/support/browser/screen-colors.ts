@@ -30,3 +30,22 @@ export async function readColorName(page: Page, point: ScreenPoint) {
   if (red > 90 && red > 2 * blue) return 'amber';
   return red < 60 ? 'dark' : `rgb(${red}, ${green}, ${blue})`;
 }
+
+/**
+ * Resolves to the time of the first frame in which the topmost canvas is white at `point`.
+ * It runs in the page, because a screenshot can take longer than the delay that is measured.
+ */
+export function waitForWhitePixel(page: Page, point: ScreenPoint) {
+  return page
+    .locator('canvas')
+    .last()
+    .evaluate(async (canvas: HTMLCanvasElement, { x, y }) => {
+      const context = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true })!;
+      while (!context.getImageData(0, 0, 1, 1).data.every((channel) => channel > 240)) {
+        await new Promise(requestAnimationFrame);
+        context.clearRect(0, 0, 1, 1);
+        context.drawImage(canvas, -Math.floor(x), -Math.floor(y));
+      }
+      return Date.now();
+    }, point);
+}

@@ -25,7 +25,10 @@ function emulateTextScale(textScale: number) {
 }
 
 /** `saveScreenshot` writes screenshots/<project>/<name>.png. */
-export const test = base.extend<{ textScale: number; saveScreenshot: (name: string) => Promise<void> }>({
+export const test = base.extend<{
+  textScale: number;
+  saveScreenshot: (name: string, delayMs?: number) => Promise<void>;
+}>({
   scenarioName: 'storm',
   textScale: [1, { option: true }],
   saveScreenshot: async ({ app, page, viewport, textScale }, provide, { project }) => {
@@ -33,10 +36,10 @@ export const test = base.extend<{ textScale: number; saveScreenshot: (name: stri
     const insets = viewport!.height < 700 ? INSETS_WITH_HOME_BUTTON : INSETS_WITH_NOTCH;
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     if (textScale !== 1) await page.addInitScript(emulateTextScale, textScale);
-    await provide(async (name) => {
+    await provide(async (name, delayMs = FLIGHT_DURATION_MS) => {
       // Removes the hover state, which a phone does not have.
       await page.mouse.move(0, 0);
-      await page.waitForTimeout(FLIGHT_DURATION_MS);
+      await page.waitForTimeout(delayMs);
       await app.waitForStableLayout();
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
     });
