@@ -8,6 +8,13 @@ import {
   flushMicrotasks,
 } from '@/test/support/subscription-harness';
 
+async function createOfflinePhoneWithPendingDelete() {
+  const phone = await createSubscribedPhone();
+  phone.backend.networkMode = 'offline';
+  await phone.turnOff();
+  return phone;
+}
+
 test('turning off deletes the record', async () => {
   const phone = await createSubscribedPhone();
   await phone.turnOff();
@@ -44,9 +51,7 @@ test('the status is turning-off until the backend confirms', async () => {
 });
 
 test('off while offline, then a restart, then online deletes the record', async () => {
-  const phone = await createSubscribedPhone();
-  phone.backend.networkMode = 'offline';
-  await phone.turnOff();
+  const phone = await createOfflinePhoneWithPendingDelete();
   await phone.restartApp();
   expect(phone.getStatus()).toEqual({ type: 'deletion-pending' });
 
@@ -154,9 +159,7 @@ test('the response to an ended opt-in does not confirm the next one', async () =
 });
 
 test('turning on while a delete is pending completes it, then subscribes a new deviceId', async () => {
-  const phone = await createSubscribedPhone();
-  phone.backend.networkMode = 'offline';
-  await phone.turnOff();
+  const phone = await createOfflinePhoneWithPendingDelete();
   phone.backend.networkMode = 'online';
   await phone.turnOn();
   expect(phone.backend.requests).toEqual(['DELETE device-1', 'DELETE device-1', 'PUT device-2']);
